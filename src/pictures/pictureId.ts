@@ -1,0 +1,2 @@
+/** The name of a file in assets/illustrations, without its extension. */
+export type PictureId = string;
