@@ -143,8 +143,8 @@ export const alert: Guide = {
         en: 'For an emergency at sea seen from the shore, call 196.',
       },
       detail: {
-        fr: 'Autres numéros : le 17 pour la police, le 191 pour un avion en détresse, le 3114 pour la prévention du suicide. Si une vie est en danger, le 112 convient toujours.',
-        en: 'Other numbers: 17 for the police, 191 for an aircraft in distress, 3114 for suicide prevention. If a life is at risk, 112 is always right.',
+        fr: 'Autres numéros : le 17 pour la police, le 191 pour un avion en détresse, le 3114 pour la prévention du suicide. À terre, si une vie est en danger, appelez le 15 ou le 112.',
+        en: 'Other numbers: 17 for the police, 191 for an aircraft in distress, 3114 for suicide prevention. On land, if a life is at risk, call 15 or 112.',
       },
       imageAsset: 'alert-other-numbers',
       imageDescription: {

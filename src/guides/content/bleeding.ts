@@ -43,8 +43,8 @@ export const bleeding: Guide = {
         en: 'Expose the spot that is bleeding and press hard, without letting go.',
       },
       detail: {
-        fr: 'Si elle le peut, la victime appuie elle-même ; ajoutez un linge dès que possible. Protégez votre main d’un gant ou d’un sac plastique si cela ne vous retarde pas.',
-        en: 'The casualty can do the pressing if able; add a cloth pad as soon as you can. Cover your hand with a glove or plastic bag if that costs no time.',
+        fr: 'Faites appuyer la victime si elle le peut, sinon appuyez vous-même, avec un linge et un gant ou un sac plastique s’ils sont à portée. N’appuyez pas sur un objet planté.',
+        en: 'Have the casualty press if they can; if not, do it yourself, with a cloth and a glove or plastic bag if they are to hand. Do not press on an embedded object.',
       },
       imageAsset: 'bleeding-press',
       imageDescription: {
@@ -102,7 +102,7 @@ export const bleeding: Guide = {
     },
     {
       text: {
-        fr: 'Saignement arrêté, mais besoin de vos mains : posez un pansement compressif.',
+        fr: 'Si appuyer suffit mais qu’il faut libérer vos mains, posez un pansement compressif.',
         en: 'If pressure has worked and you need your hands, apply a pressure dressing.',
       },
       detail: {
@@ -154,8 +154,8 @@ export const bleeding: Guide = {
         en: 'Do not pull out or press on an object stuck in the wound.',
       },
       detail: {
-        fr: 'Ne soulevez pas le linge pour regarder et ne perdez pas de temps à désinfecter. Ne touchez pas votre visage avant de vous être lavé les mains.',
-        en: 'Do not lift the pad to look, or lose time disinfecting. Do not touch your face until you have washed your hands.',
+        fr: 'Ne soulevez pas le linge pour regarder et ne perdez pas de temps à désinfecter. Lavez-vous ensuite, et consultez vite si du sang a touché votre visage ou une coupure.',
+        en: 'Do not lift the pad to look, or lose time disinfecting. Wash afterwards, and get prompt medical advice if blood reached your face or a cut.',
       },
       imageAsset: 'bleeding-avoid',
       imageDescription: {

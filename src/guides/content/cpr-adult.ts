@@ -58,8 +58,8 @@ export const cprAdult: Guide = {
         en: 'Check their breathing: on their back, head tilted back, chin lifted.',
       },
       detail: {
-        fr: 'Regardez, écoutez, sentez son souffle, 10 secondes au plus. Pas de respiration, ou des râles lents et bruyants : c’est un arrêt cardiaque.',
-        en: 'Look, listen and feel for 10 seconds at most. No breathing, or slow, noisy gasps, means cardiac arrest.',
+        fr: 'Regardez, écoutez, sentez, 10 secondes au plus : aucun souffle ou des râles lents et bruyants, c’est un arrêt cardiaque. Si la respiration est normale, ouvrez « Perte de connaissance ».',
+        en: 'Look, listen and feel for 10 seconds at most: no breathing, or slow, noisy gasps, means cardiac arrest. If breathing is normal, see “Unconscious and breathing”.',
       },
       imageAsset: 'cpr-adult-breathing',
       imageDescription: {
@@ -74,8 +74,8 @@ export const cprAdult: Guide = {
         en: 'Have someone call 15, 18 or 112 and bring a defibrillator.',
       },
       detail: {
-        fr: 'Sans témoin, appelez sur haut-parleur tout en commençant à masser. N’allez chercher le défibrillateur que si cela prend 10 secondes au plus.',
-        en: 'On your own, call on speaker as you start compressions. Only fetch a defibrillator if it takes 10 seconds at most.',
+        fr: 'Sans témoin, appelez sur haut-parleur en massant ; sans téléphone, allez donner l’alerte et revenez. N’allez chercher un défibrillateur que si cela prend 10 secondes au plus.',
+        en: 'On your own, call on speaker as you start compressions; with no phone, go for help and come back. Only fetch a defibrillator yourself if it takes 10 seconds at most.',
       },
       imageAsset: 'cpr-adult-call',
       imageDescription: {

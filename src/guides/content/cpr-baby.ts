@@ -63,8 +63,8 @@ export const cprBaby: Guide = {
         en: 'Check their breathing: face up, head in line with the body, chin lifted.',
       },
       detail: {
-        fr: 'Regardez, écoutez, sentez son souffle, 10 secondes au plus. Pas de respiration, ou des râles lents et bruyants : c’est un arrêt cardiaque.',
-        en: 'Look, listen and feel for 10 seconds at most. No breathing, or slow, noisy gasps, means cardiac arrest.',
+        fr: 'Regardez, écoutez, sentez, 10 secondes au plus : aucun souffle ou des râles lents et bruyants, c’est un arrêt cardiaque. Si la respiration est normale, ouvrez « Perte de connaissance ».',
+        en: 'Look, listen and feel for 10 seconds at most: no breathing, or slow, noisy gasps, means cardiac arrest. If breathing is normal, see “Unconscious and breathing”.',
       },
       imageAsset: 'cpr-baby-breathing',
       imageDescription: {
@@ -79,8 +79,8 @@ export const cprBaby: Guide = {
         en: 'Have someone call 15, 18 or 112 and bring a defibrillator.',
       },
       detail: {
-        fr: 'Posez le bébé sur une surface dure : table ou sol. Sans témoin, appelez sur haut-parleur tout en commençant à masser.',
-        en: 'Lay the baby on a firm surface: a table or the floor. On your own, call on speaker as you start compressions.',
+        fr: 'Sans témoin, appelez sur haut-parleur en massant ; sans téléphone, allez donner l’alerte et revenez. N’allez chercher un défibrillateur que si cela prend 10 secondes au plus.',
+        en: 'On your own, call on speaker as you start compressions; with no phone, go for help and come back. Only fetch a defibrillator yourself if it takes 10 seconds at most.',
       },
       imageAsset: 'cpr-baby-call',
       imageDescription: {
@@ -94,8 +94,8 @@ export const cprBaby: Guide = {
         en: 'Give 15 compressions with two stacked thumbs, your hands around the chest.',
       },
       detail: {
-        fr: 'Appuyez sur la moitié basse du sternum, 100 à 120 fois par minute. Enfoncez d’environ 4 cm, soit un tiers du thorax.',
-        en: 'Push on the lower half of the breastbone, 100 to 120 times a minute. Go down about 4 cm, a third of the chest.',
+        fr: 'Sur une table ou au sol, appuyez sur la moitié basse du sternum, 100 à 120 fois par minute. Enfoncez d’environ 4 cm (un tiers du thorax), puis laissez remonter.',
+        en: 'With the baby on a table or the floor, push on the lower half of the breastbone, 100 to 120 times a minute. Go down about 4 cm (a third of the chest), then let it rise.',
       },
       imageAsset: 'cpr-baby-compress',
       imageDescription: {

@@ -65,8 +65,8 @@ export const cprChild: Guide = {
         en: 'Check their breathing: on their back, head tilted back, chin lifted.',
       },
       detail: {
-        fr: 'Regardez, écoutez, sentez son souffle, 10 secondes au plus. Pas de respiration, ou des râles lents et bruyants : c’est un arrêt cardiaque.',
-        en: 'Look, listen and feel for 10 seconds at most. No breathing, or slow, noisy gasps, means cardiac arrest.',
+        fr: 'Regardez, écoutez, sentez, 10 secondes au plus : aucun souffle ou des râles lents et bruyants, c’est un arrêt cardiaque. Si la respiration est normale, ouvrez « Perte de connaissance ».',
+        en: 'Look, listen and feel for 10 seconds at most: no breathing, or slow, noisy gasps, means cardiac arrest. If breathing is normal, see “Unconscious and breathing”.',
       },
       imageAsset: 'cpr-child-breathing',
       imageDescription: {
@@ -81,8 +81,8 @@ export const cprChild: Guide = {
         en: 'Have someone call 15, 18 or 112 and bring a defibrillator.',
       },
       detail: {
-        fr: 'Sans témoin, appelez sur haut-parleur tout en commençant à masser. N’allez chercher le défibrillateur que si cela prend 10 secondes au plus.',
-        en: 'On your own, call on speaker as you start compressions. Only fetch a defibrillator if it takes 10 seconds at most.',
+        fr: 'Sans témoin, appelez sur haut-parleur en massant ; sans téléphone, allez donner l’alerte et revenez. N’allez chercher un défibrillateur que si cela prend 10 secondes au plus.',
+        en: 'On your own, call on speaker as you start compressions; with no phone, go for help and come back. Only fetch a defibrillator yourself if it takes 10 seconds at most.',
       },
       imageAsset: 'cpr-child-call',
       imageDescription: {
@@ -96,7 +96,7 @@ export const cprChild: Guide = {
         en: 'Give 15 compressions mid-chest, with the heel of one hand.',
       },
       detail: {
-        fr: 'Bras tendu, enfoncez la moitié basse du sternum d’environ 5 cm (un tiers du thorax), 100 à 120 fois par minute. Grand enfant ou manque de force : à deux mains.',
+        fr: 'Bras tendu, enfoncez la moitié basse du sternum d’environ 5 cm (un tiers du thorax), 100 à 120 fois par minute. S’il est grand ou si la force manque, mettez deux mains.',
         en: 'Arm straight, push the lower half of the breastbone down about 5 cm (a third of the chest), 100 to 120 times a minute. Use both hands if the child is big or you are small.',
       },
       imageAsset: 'cpr-child-compress',

@@ -118,8 +118,8 @@ export const defibrillator: Guide = {
         en: 'Restart compressions at once, whether or not there was a shock.',
       },
       detail: {
-        fr: 'N’attendez pas que l’appareil vous le dise. Il refait une analyse environ 2 minutes plus tard.',
-        en: 'Don’t wait for the device to tell you. It will analyse again after about 2 minutes.',
+        fr: 'N’attendez pas que l’appareil le dise : sa prochaine analyse aura lieu environ 2 minutes plus tard. « Choc non recommandé » ne veut pas dire que tout va bien.',
+        en: 'Don’t wait for the device to tell you: its next analysis is about 2 minutes away. “No shock advised” does not mean all is well.',
       },
       imageAsset: 'defibrillator-resume',
       imageDescription: {
@@ -134,8 +134,8 @@ export const defibrillator: Guide = {
         en: 'Do not take the pads off or switch the device off.',
       },
       detail: {
-        fr: 'Laissez tout en place jusqu’à l’arrivée des secours, même si la victime respire de nouveau. « Choc non recommandé » ne veut pas dire que tout va bien.',
-        en: 'Leave everything in place until the crew arrives, even if the casualty starts breathing again. “No shock advised” does not mean all is well.',
+        fr: 'Laissez tout en place jusqu’à l’arrivée des secours, même si la victime respire de nouveau. N’utilisez pas l’appareil près d’un gaz inflammable.',
+        en: 'Leave everything in place until the crew arrives, even if the casualty starts breathing again. Do not use the device near flammable gas.',
       },
       imageAsset: 'defibrillator-avoid',
       imageDescription: {

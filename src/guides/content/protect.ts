@@ -51,7 +51,7 @@ export const protect: Guide = {
         en: 'Look for danger before you approach: your own safety comes first.',
       },
       detail: {
-        fr: 'Pensez à la circulation, au courant, au feu, à la fumée et au gaz. En cas d’attaque, fuyez ou barricadez-vous, puis appelez une fois à l’abri.',
+        fr: 'Pensez à la circulation, au courant, au feu, à la fumée et au gaz. En cas d’attaque, fuyez ou, à défaut, barricadez-vous, puis appelez une fois à l’abri.',
         en: 'Think of traffic, electricity, fire, smoke and gas. In an attack, run or, failing that, barricade yourself in, then call once you are safe.',
       },
       imageAsset: 'protect-look',
@@ -87,7 +87,7 @@ export const protect: Guide = {
       imageAsset: 'protect-road',
       imageDescription: {
         fr: 'Le sauveteur, en gilet réfléchissant, se tient près de sa voiture, garée feux de détresse allumés au-delà d’une voiture accidentée.',
-        en: 'The rescuer, in a reflective vest, stands by their car, parked beyond a crashed car with its hazard lights flashing.',
+        en: 'The rescuer, in a reflective vest, stands by their own car, parked with its hazard lights flashing beyond a crashed car.',
       },
       productIds: ['safety-vest'],
     },
@@ -112,7 +112,7 @@ export const protect: Guide = {
         en: 'If there is a gas leak, stay outside and phone from well away.',
       },
       detail: {
-        fr: 'Sur place, ni interrupteur, ni sonnette, ni lampe, ni téléphone. Si plusieurs personnes ont mal à la tête et vomissent dans un local, faites sortir tout le monde et appelez le 18.',
+        fr: 'Sur place, ni interrupteur, ni sonnette, ni lampe, ni téléphone. Maux de tête et vomissements à plusieurs dans un local : pensez au monoxyde de carbone, sortez tous et appelez le 18.',
         en: 'Use no switch, doorbell, torch or phone there. Several people indoors with headaches and vomiting may mean carbon monoxide: get everyone out and call 18.',
       },
       imageAsset: 'protect-gas',
@@ -142,8 +142,8 @@ export const protect: Guide = {
         en: 'Once you are safe, call 18 or 112.',
       },
       detail: {
-        fr: 'Dites quel est le danger, où vous êtes et combien il y a de victimes.',
-        en: 'Say what the danger is, where you are and how many casualties there are.',
+        fr: 'Dites quel est le danger, où vous êtes et combien il y a de victimes. Sur l’autoroute, attendez derrière la glissière.',
+        en: 'Say what the danger is, where you are and how many casualties there are. On a motorway, wait behind the barrier.',
       },
       imageAsset: 'protect-call',
       imageDescription: {
@@ -158,8 +158,8 @@ export const protect: Guide = {
         en: 'Do not rush to a casualty before dealing with the danger.',
       },
       detail: {
-        fr: 'Un vêtement ou du bois humide ne vous isole pas du courant. Sans danger immédiat, ne sortez personne d’une voiture accidentée.',
-        en: 'Clothing or damp wood won’t insulate you from a current. Do not pull anyone out of a crashed car unless they are in immediate danger.',
+        fr: 'Un vêtement ou du bois humide ne vous isole pas du courant. Ne fumez pas près d’une voiture accidentée et n’en sortez personne, sauf danger immédiat.',
+        en: 'Clothing or damp wood won’t insulate you from a current. Do not smoke near a crashed car, or pull anyone out of it unless they are in immediate danger.',
       },
       imageAsset: 'protect-avoid',
       imageDescription: {
@@ -198,7 +198,7 @@ export const protect: Guide = {
       id: 'protect-parking',
       prompt: {
         fr: 'Au volant, vous arrivez sur un accident et allumez vos feux de détresse. Où vous garez-vous ?',
-        en: 'Driving along, you come across a crash and put your hazard lights on. Where do you park?',
+        en: 'Driving in France, you come across a crash and put your hazard lights on. Where do you park?',
       },
       choices: [
         { fr: 'Après les véhicules accidentés', en: 'Past the crashed vehicles' },

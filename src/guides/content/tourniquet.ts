@@ -111,7 +111,7 @@ export const tourniquet: Guide = {
       },
       imageAsset: 'tourniquet-time',
       imageDescription: {
-        fr: 'Une main écrit 14:05 sur un papier, près d’une montre et d’une cuisse portant un garrot.',
+        fr: 'Une main écrit l’heure sur un papier, près d’une montre et d’une cuisse portant un garrot.',
         en: 'A hand writes 14:05 on a piece of paper, next to a watch and a thigh with a tourniquet on it.',
       },
     },

@@ -77,8 +77,8 @@ export const unconscious: Guide = {
         en: 'Injury or unknown cause: keep them on their back and hold the chin up.',
       },
       detail: {
-        fr: 'Appelez les secours. Ne la tournez sur le côté, tête, cou et tronc alignés, que si elle vomit ou régurgite, ou s’ils vous le demandent.',
-        en: 'Call for help. Only turn them onto their side, with head, neck and trunk in line, if they vomit or bring anything up, or if the dispatcher says so.',
+        fr: 'Appelez le 15, le 18 ou le 112. Ne la tournez sur le côté, tête, cou et tronc alignés, que si elle vomit ou régurgite, ou si les secours le demandent.',
+        en: 'Call 15, 18 or 112. Only turn them onto their side, with head, neck and trunk in line, if they vomit or bring anything up, or if the dispatcher says so.',
       },
       imageAsset: 'unconscious-on-back',
       imageDescription: {
@@ -103,11 +103,11 @@ export const unconscious: Guide = {
     },
     {
       text: {
-        fr: 'Placez son bras le plus proche à angle droit, coude plié, paume dessus.',
+        fr: 'Placez son bras le plus proche à angle droit, coude plié, paume en l’air.',
         en: 'Put their near arm out at a right angle, elbow bent, palm up.',
       },
       detail: {
-        fr: 'Retirez d’abord ses lunettes et rapprochez ses jambes. Le bras placé, tenez son autre main, paume contre paume, le dos plaqué sur son oreille de votre côté.',
+        fr: 'Retirez d’abord ses lunettes et rapprochez ses jambes. Une fois le bras placé, tenez le dos de son autre main contre son oreille, de votre côté, paume contre paume.',
         en: 'First take off their glasses and bring their legs together. With the arm in place, hold the back of their far hand against their near ear, your palm on theirs.',
       },
       imageAsset: 'unconscious-arms',
