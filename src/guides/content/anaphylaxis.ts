@@ -67,11 +67,11 @@ export const anaphylaxis: Guide = {
     },
     {
       text: {
-        fr: 'Prenez aussitôt son stylo d’adrénaline et retirez le ou les capuchons.',
-        en: 'Get their adrenaline pen straight away and remove the cap or caps.',
+        fr: 'Prenez aussitôt son stylo d’adrénaline, suivez ses dessins et ôtez le ou les capuchons.',
+        en: 'Get their adrenaline pen now, follow its pictures and remove the cap or caps.',
       },
       detail: {
-        fr: 'Aidez à sa demande ou à celle des secours, et sans attendre si la personne ne peut pas demander. Pas de stylo : appelez aussitôt le 15.',
+        fr: 'Agissez à sa demande ou à celle des secours ; si elle est trop mal ou trop jeune pour demander, n’attendez pas. Pas de stylo : appelez aussitôt le 15.',
         en: 'Help when they or the dispatcher ask; if they are too ill or young to ask, don’t wait. No pen: call 15 at once.',
       },
       imageAsset: 'anaphylaxis-cap',
@@ -267,7 +267,7 @@ export const anaphylaxis: Guide = {
       choices: [
         { fr: 'Debout devant une fenêtre', en: 'Standing at an open window' },
         { fr: 'À plat sur le dos', en: 'Flat on their back' },
-        { fr: 'Assise, sur place', en: 'Sitting where they are' },
+        { fr: 'Assise, là où elle est', en: 'Sitting where they are' },
       ],
       correctIndex: 2,
       explanation: {

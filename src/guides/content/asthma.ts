@@ -74,8 +74,8 @@ export const asthma: Guide = {
     },
     {
       text: {
-        fr: 'Prenez son inhalateur de secours et secouez-le.',
-        en: 'Get their own quick-relief inhaler and shake it.',
+        fr: 'Proposez-lui son inhalateur de secours et secouez-le.',
+        en: 'Offer them their own quick-relief inhaler, and shake it.',
       },
       detail: {
         fr: 'C’est celui prescrit pour les crises, pas son traitement de fond. Si elle a une chambre d’inhalation, fixez-la dessus.',
@@ -90,7 +90,7 @@ export const asthma: Guide = {
     {
       text: {
         fr: 'Faites-la expirer à fond, puis presser l’inhalateur en inspirant lentement et profondément.',
-        en: 'Have them breathe out fully, then press it during a slow, deep breath in.',
+        en: 'Have them breathe out fully, then press the inhaler while inhaling slowly and deeply.',
       },
       detail: {
         fr: 'Elle inspire lèvres serrées sur l’embout, puis retient son souffle 10 secondes. Pour le nombre de bouffées, suivez l’ordonnance ou l’avis du 15.',

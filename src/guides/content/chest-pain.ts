@@ -113,8 +113,8 @@ export const chestPain: Guide = {
       },
       imageAsset: 'chest-pain-defibrillator',
       imageDescription: {
-        fr: 'Resté près de la personne assise, le sauveteur montre un défibrillateur mural à un témoin qui y court.',
-        en: 'Staying by the seated person, the rescuer points a running bystander towards a wall-mounted defibrillator.',
+        fr: 'Un témoin accourt avec un défibrillateur vers le sauveteur, resté près de la personne assise qui se tient la poitrine.',
+        en: 'A bystander runs up with a defibrillator while the rescuer stays by the seated person clutching their chest.',
       },
       productIds: ['aed'],
       links: [{ to: 'guide', guideId: 'defibrillator' }],
@@ -161,10 +161,6 @@ export const chestPain: Guide = {
       caption: { fr: 'Faire cesser tout effort', en: 'Stop all effort' },
     },
     { imageAsset: 'chest-pain-call', caption: { fr: 'Appeler le 15', en: 'Call 15' } },
-    {
-      imageAsset: 'chest-pain-defibrillator',
-      caption: { fr: 'Faire chercher un défibrillateur', en: 'Send for a defibrillator' },
-    },
   ],
   quiz: [
     {
@@ -263,7 +259,7 @@ export const chestPain: Guide = {
       },
       choices: [
         { fr: 'Je la tourne sur le côté', en: 'Roll her onto her side' },
-        { fr: 'Je lui donne son traitement', en: 'Give her her medicine' },
+        { fr: 'Je lui donne son traitement', en: 'Give her the medicine' },
         { fr: 'Je commence le massage cardiaque', en: 'Start chest compressions' },
       ],
       correctIndex: 2,

@@ -103,7 +103,7 @@ export const fainting: Guide = {
       },
       detail: {
         fr: 'Faites de même si les secours le demandent. Diabétique en manque de sucre, éveillé et capable d’avaler : 4 morceaux, 2 à 3 pour un enfant.',
-        en: 'Do the same if the dispatcher asks. For a diabetic with low sugar, awake and able to swallow: 4 lumps, or 2 to 3 for a child.',
+        en: 'Do the same if the dispatcher asks. For someone with diabetes and low sugar, awake and able to swallow: 4 lumps, or 2 to 3 for a child.',
       },
       imageAsset: 'fainting-sugar',
       imageDescription: {
@@ -129,7 +129,7 @@ export const fainting: Guide = {
     },
     {
       text: {
-        fr: 'Si elle reconnaît son malaise vagal, faites-lui croiser et contracter les jambes.',
+        fr: 'Si elle sent venir son malaise vagal habituel, faites-lui croiser et contracter les jambes.',
         en: 'If they feel a familiar faint coming, have them cross and tense their legs.',
       },
       detail: {

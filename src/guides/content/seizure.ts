@@ -65,8 +65,8 @@ export const seizure: Guide = {
         en: 'Slide something soft under their head and time the seizure.',
       },
       detail: {
-        fr: 'Laissez les secousses se faire, sans rien mettre dans sa bouche. Les secours auront besoin de leur durée.',
-        en: 'Let the jerking run its course, and put nothing in their mouth. The dispatcher will need to know how long it lasted.',
+        fr: 'Laissez les secousses se faire, sans rien mettre dans sa bouche. Un témoin peut déjà appeler le 15.',
+        en: 'Let the jerking run its course, and put nothing in their mouth. A bystander can call 15 meanwhile.',
       },
       imageAsset: 'seizure-cushion',
       imageDescription: {
