@@ -23,7 +23,8 @@ export const AedSchema = v.object({
   access: v.string(),
   /** Whether entry is restricted. Absent when the operator didn't say. */
   restricted: v.optional(v.boolean()),
-  hours: HoursSchema,
+  /** Most devices give none, and `null` keeps the densest tiles small. */
+  hours: v.nullable(HoursSchema, { kind: 'notGiven' }),
   /** False only for a device declared to be outdoors. */
   indoor: v.boolean(),
 });
@@ -43,5 +44,6 @@ export const AedTileSchema = v.object({
 export type Aed = v.InferOutput<typeof AedSchema>;
 export type AedTile = v.InferOutput<typeof AedTileSchema>;
 
-/** A tile as the server writes it. */
-export type PublishedTile = Omit<AedTile, 'items'> & { items: Aed[] };
+/** A device and a tile as the server writes them. */
+export type PublishedAed = v.InferInput<typeof AedSchema>;
+export type PublishedTile = Omit<AedTile, 'items'> & { items: PublishedAed[] };
