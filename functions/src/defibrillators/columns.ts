@@ -38,8 +38,11 @@ export const GEODAE_LAYOUT: Layout<Column> = {
 };
 
 /** The export writes `t` and `f`, older ones `1` and `0`, and spreadsheets whole words. */
+const TRUE = new Set(['t', 'true', '1', 'oui', 'vrai', 'yes']);
+const FALSE = new Set(['f', 'false', '0', 'non', 'faux', 'no']);
+
 export function readBoolean(cell: string): boolean | undefined {
-  if (/^(t|true|1|oui|vrai|yes)$/i.test(cell)) return true;
-  if (/^(f|false|0|non|faux|no)$/i.test(cell)) return false;
-  return undefined;
+  const word = cell.toLowerCase();
+  if (TRUE.has(word)) return true;
+  return FALSE.has(word) ? false : undefined;
 }

@@ -5,22 +5,26 @@ const MAX_LENGTH = 1000;
 
 const CONTACT_LABEL = /(?:\b(?:t[ée]l(?:[ée]phone)?|portable|e-?mail|mail|courriel)[ .:]{0,4})?/;
 const EMAIL = /[^\s@<>()/,;:]{1,64} ?@ ?[\w-]+(?:\.[\w-]+)+/;
-const NATIONAL_PHONE = /(?<!\d)0[1-9](?:(?:[ .-]?\d){8}|(?:\/\d\d){4})(?!\d)/;
+const NATIONAL_PHONE = /(?<!\d)0[1-9](?:(?:[ .-]{0,2}\d){8}|(?:\/\d\d){4})(?!\d)/;
 const INTERNATIONAL_PHONE =
   /(?:\(?\+|(?<!\d)00) ?(?:33|262|508|59[046]|68[179])\)?[ .-]?(?:\(0\)|0)?(?:[ .-]?\d){6,9}/;
 
 const DETAIL = `(?:${EMAIL.source}|${INTERNATIONAL_PHONE.source}|${NATIONAL_PHONE.source})`;
 const CONTACTS = new RegExp(`${CONTACT_LABEL.source}${DETAIL}(?: ?(?:ou|/) ?${DETAIL})*`, 'gi');
-const MAY_HOLD_CONTACT = /@|\d\d\D?\d\D?\d\D?\d/;
 
 /** UTF-8 that an operator's software took for Latin-1, such as `Ã©` for `é`. */
 const GARBLED_ACCENT = /Ã[\u00a0-\u00bf]|Â[\u00a0°]/g;
 
+/** Spares most cells the work: an `@`, an unusual character, a double space or six digits. */
+const NEEDS_CLEANING = /[^ -?A-~Ä-ÿÀ’°]| {2}|\d(?:[ ./-]{0,2}\d){5}/;
+
 /** An operator's free text, fit to publish: on one line, without phone numbers or e-mails. */
 export function publicText(cell: string): string {
   if (cell === '') return '';
-  const text = oneLine(cell.replace(GARBLED_ACCENT, repairedAccent));
-  return shortened(MAY_HOLD_CONTACT.test(text) ? withoutContacts(text) : text, MAX_LENGTH);
+  const text = NEEDS_CLEANING.test(cell)
+    ? withoutContacts(oneLine(cell.replace(GARBLED_ACCENT, repairedAccent)))
+    : cell;
+  return shortened(text, MAX_LENGTH);
 }
 
 function repairedAccent(garbled: string): string {

@@ -10,24 +10,26 @@ import {
   type WeeklyHours,
 } from '@/src/defibrillators/hours';
 
-/** The country decides the public holidays. A position is needed only for sunrise and sunset. */
+/** The library's type also asks for a position, which only sunrise and sunset need. */
 const FRANCE = { address: { country_code: 'fr' } } as Place;
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 /** Monday to Sunday in January 2024: no public holiday, and no change of clocks. */
 const ORDINARY_WEEK = [15, 16, 17, 18, 19, 20, 21].map((day) => new Date(2024, 0, day));
-/** The 14th of July, on each day from Monday to Sunday. */
-const HOLIDAYS = [2025, 2026, 2027, 2022, 2023, 2029, 2024].map((year) => new Date(year, 6, 14));
 
-/** The rules that the weekly form can hold, as `prettifyValue` spells them. */
-const WEEK_RULE = /^(?:Mo|Tu|We|Th|Fr|Sa|Su|PH|24\/7|\d\d:\d\d|off|closed|open|[ ,-])+$/;
-const SEASON_RULE = /^(\w{3} \d\d)(?:-(\w{3} \d\d))?:? (off|closed|[\d:,-]+)$/;
+/** The rules that the weekly form can hold, in the standard spelling. */
+const WEEK_RULE = /^(?:Mo|Tu|We|Th|Fr|Sa|Su|24\/7|\d\d:\d\d|off|closed|open|[ ,-])+$/;
+const TIMES = '(off|closed|[0-9:,-]+)';
+const HOLIDAY_RULE = new RegExp(`^PH ${TIMES}$`);
+const DATE = `(?:${MONTHS.join('|')}) [0-3][0-9]`;
+const SEASON_RULE = new RegExp(`^(${DATE})(?:-(${DATE}))?:? ${TIMES}$`);
 
 /** Reads OpenStreetMap's `opening_hours` syntax. What the weekly form can't hold stays text. */
 export function parseHours(text: string): Hours {
   if (text === '') return { kind: 'notGiven' };
   try {
-    const weekly = readWeekly(text);
+    // Nearly every text is already in the standard spelling, and respelling is slow.
+    const weekly = readWeekly(text) ?? readWeekly(new OpeningHours(text, FRANCE).prettifyValue());
     return weekly ? simplified(weekly) : { kind: 'text', text };
   } catch {
     return { kind: 'text', text };
@@ -43,24 +45,23 @@ export function withNote(hours: Hours, note: string): Hours {
 }
 
 function readWeekly(text: string): WeeklyHours | undefined {
-  const rules = new OpeningHours(text, FRANCE).prettifyValue().split('; ');
+  // "Su,PH off" is two rules in one.
+  const rules = text.replace(/,PH ([^;]+)/, ' $1; PH $1').split('; ');
   const weekRules = rules.filter((rule) => WEEK_RULE.test(rule));
+  const holidayRules = rules.filter((rule) => HOLIDAY_RULE.test(rule));
   const seasonRules = rules.filter((rule) => SEASON_RULE.test(rule));
-  // A later rule overrides an earlier one, so the seasons must come last.
-  if (!isDeepStrictEqual(rules, [...weekRules, ...seasonRules])) return undefined;
+  // A later rule overrides an earlier one, and the weekly form has only this order.
+  if (!isDeepStrictEqual(rules, [...weekRules, ...holidayRules, ...seasonRules])) return undefined;
 
-  const week = new OpeningHours(weekRules.join('; ') || 'off', FRANCE);
-  const weekly: WeeklyHours = { kind: 'weekly', periods: periodsOf(week) };
-  if (weekRules.some((rule) => rule.includes('PH'))) {
-    const [holidays, ...others] = HOLIDAYS.map((day) => spansOn(day, week));
-    if (!others.every((spans) => isDeepStrictEqual(spans, holidays))) return undefined;
-    weekly.holidays = holidays;
-  }
+  const weekly: WeeklyHours = { kind: 'weekly', periods: periodsOf(weekRules.join('; ')) };
+  for (const rule of holidayRules) weekly.holidays = spansOf(rule.replace('PH ', ''));
   if (seasonRules.length > 0) weekly.seasons = seasonRules.flatMap(seasonsOf);
   return weekly;
 }
 
-function periodsOf(week: OpeningHours): Period[] {
+function periodsOf(rules: string): Period[] {
+  if (rules === '' || rules === 'off') return [];
+  const week = new OpeningHours(rules, FRANCE);
   const periods: Period[] = [];
   ORDINARY_WEEK.forEach((day, index) => {
     for (const { from, to } of spansOn(day, week)) {
@@ -72,12 +73,15 @@ function periodsOf(week: OpeningHours): Period[] {
   return periods;
 }
 
+function spansOf(times: string): Span[] {
+  return periodsOf(times).map(({ from, to }) => ({ from, to }));
+}
+
 function seasonsOf(rule: string): Season[] {
   const [, firstDay = '', lastDay = firstDay, times = ''] = SEASON_RULE.exec(rule) ?? [];
   const first = monthDay(firstDay);
   const last = monthDay(lastDay);
-  const everyDay = periodsOf(new OpeningHours(times, FRANCE));
-  const spans = everyDay.map(({ from, to }) => ({ from, to }));
+  const spans = spansOf(times);
   if (first <= last) return [{ first, last, spans }];
   return [
     { first, last: '12-31', spans },

@@ -26,9 +26,8 @@ export function readPosition(row: GeodaeRow): Point | undefined {
 
 /** Keeps six decimals, the grid's own precision: about 10 cm. */
 function readDegrees(cell: string): number | undefined {
-  const decimal = cell.replace(',', '.').replace('−', '-');
-  if (!/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(decimal)) return undefined;
-  return Math.round(Number(decimal) * 1e6) / 1e6;
+  const degrees = Number(cell.replace(',', '.').replace('−', '-'));
+  return cell !== '' && Number.isFinite(degrees) ? Math.round(degrees * 1e6) / 1e6 : undefined;
 }
 
 export function isInFrance({ lat, lon }: Point): boolean {
@@ -42,14 +41,16 @@ export function isInFrance({ lat, lon }: Point): boolean {
  * five postcodes.
  */
 export class FalsePoints {
-  private readonly postcodesByPoint = new Map<string, string[]>();
+  private readonly postcodesByPoint = new Map<number, string[]>();
 
   note(point: Point, postcode: string): void {
     if (postcode === '') return;
     const key = keyOf(point);
-    const postcodes = this.postcodesByPoint.get(key) ?? [];
-    if (postcodes.length < POSTCODES_ON_A_FALSE_POINT && !postcodes.includes(postcode)) {
-      this.postcodesByPoint.set(key, postcodes.concat(postcode));
+    const postcodes = this.postcodesByPoint.get(key);
+    if (postcodes === undefined) {
+      this.postcodesByPoint.set(key, [postcode]);
+    } else if (postcodes.length < POSTCODES_ON_A_FALSE_POINT && !postcodes.includes(postcode)) {
+      postcodes.push(postcode);
     }
   }
 
@@ -58,6 +59,7 @@ export class FalsePoints {
   }
 }
 
-function keyOf({ lat, lon }: Point): string {
-  return `${Math.round(lat * 1e6)},${Math.round(lon * 1e6)}`;
+/** A number is much quicker to look up than a text. Only points 100° apart could share one. */
+function keyOf({ lat, lon }: Point): number {
+  return Math.round(lat * 1e6) * 1e8 + Math.round(lon * 1e6);
 }

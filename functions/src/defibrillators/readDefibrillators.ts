@@ -3,19 +3,16 @@ import {
   type PublishedAed,
   type PublishedTile,
 } from '@/src/defibrillators/aed';
-import type { Point } from '@/src/defibrillators/grid';
-import type { Hours } from '@/src/defibrillators/hours';
 
 import type { Catalog, Edition } from '../catalog';
 import { MEGABYTE, openFeed } from '../feeds/openFeed';
 import { MALFORMED, readTable } from '../feeds/table';
 import { checkSomethingKept, idProblem, tallyOf } from '../feeds/tally';
 import { memoized } from '../feeds/text';
-import { readAccess } from './access';
 import { GEODAE_LAYOUT, STATUS_COLUMNS, type GeodaeRow } from './columns';
+import { toDevice } from './device';
 import { publicText } from './freeText';
-import { readName } from './name';
-import { parseHours, withNote } from './parseHours';
+import { parseHours } from './parseHours';
 import { FalsePoints, isInFrance, readPosition } from './position';
 import { statusProblem } from './status';
 import { buildTiles } from './tiles';
@@ -84,17 +81,4 @@ function idColumnAmong(columns: string[]): 'c_gid' | 'gid' {
   if (columns.includes('c_gid')) return 'c_gid';
   if (columns.includes('gid')) return 'gid';
   throw new Error(`This is not ${GEODAE_LAYOUT.name}: it has no column named c_gid or gid.`);
-}
-
-function toDevice(row: GeodaeRow, id: string, { lat, lon }: Point, declared: Hours): PublishedAed {
-  const access = readAccess(row);
-  const hours = withNote(declared, publicText(row('c_disp_complt')));
-  return {
-    id,
-    lat,
-    lon,
-    name: readName(row, access.address),
-    hours: hours.kind === 'notGiven' ? null : hours,
-    ...access,
-  };
 }

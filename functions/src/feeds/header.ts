@@ -14,7 +14,7 @@ export interface Layout<Column extends string> {
 export interface Header {
   columns: string[];
   delimiter: string;
-  newline: '\r\n' | '\n' | '\r';
+  newline: '\n' | '\r';
   /** Where the first row starts. */
   end: number;
 }
@@ -29,7 +29,8 @@ export function findHeader(opening: string, layout: Layout<string>): Header {
     const columns = (data[0] ?? []).map(columnName);
     const missing = layout.required.filter((column) => !columns.includes(column));
     if (missing.length === 0) {
-      const newline = meta.linebreak as Header['newline'];
+      // Cells are trimmed, so LF also serves for CRLF and for a mix of the two.
+      const newline = line.endsWith('\r') ? '\r' : '\n';
       return { columns, delimiter: meta.delimiter, newline, end };
     }
     if (missing.length < fewestMissing.length) fewestMissing = missing;

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { findHeader, type Header, type Layout } from './header';
 
-const BLOCK_LENGTH = 256 * 1024;
+const MIN_BLOCK_LENGTH = 32 * 1024;
 const MAX_ROW_LENGTH = 64 * 1024;
 const MAX_STRAY_QUOTES_PER_BLOCK = 100;
 
@@ -26,64 +26,58 @@ export async function* readTable<Column extends string>(
 ): AsyncGenerator<TableBlock<Column>> {
   let header: Header | undefined;
   let unread = '';
-  for await (const { block, isLast } of inBlocks(text)) {
-    unread += block;
+
+  function takeBlock({ isEndOfFile }: { isEndOfFile: boolean }): TableBlock<Column> {
     if (header === undefined) {
-      header = findHeader(unread.slice(0, MAX_ROW_LENGTH), layout);
+      header = findHeader(unread.slice(0, MIN_BLOCK_LENGTH), layout);
       unread = unread.slice(header.end);
     }
-    // A row that starts near the end of a block may go on in the next one.
-    const { lines, rest } = splitRows(unread, isLast ? 0 : MAX_ROW_LENGTH, header);
-    const rows = namedRows(lines, header.columns);
-    if (isLast && rows.at(-1) === MALFORMED && !unread.endsWith(header.newline)) {
-      throw new Error('The feed is cut off in the middle of its last row.');
-    }
+    const { lines, rest } = splitRows(unread, header, isEndOfFile);
     unread = rest;
-    yield { columns: header.columns, rows };
+    return { columns: header.columns, rows: namedRows(lines, header.columns) };
   }
-}
 
-/** Evens out the pieces in which text arrives, so that they have no effect on the result. */
-async function* inBlocks(
-  text: AsyncIterable<string> | Iterable<string>,
-): AsyncGenerator<{ block: string; isLast: boolean }> {
-  let waiting = '';
   for await (const piece of text) {
-    waiting += piece;
-    while (waiting.length > BLOCK_LENGTH) {
-      yield { block: waiting.slice(0, BLOCK_LENGTH), isLast: false };
-      waiting = waiting.slice(BLOCK_LENGTH);
-    }
+    unread += piece;
+    if (unread.length > MIN_BLOCK_LENGTH) yield takeBlock({ isEndOfFile: false });
   }
-  yield { block: waiting, isLast: true };
+
+  const endsMidLine = !/[\r\n]$/.test(unread);
+  const lastBlock = takeBlock({ isEndOfFile: true });
+  if (endsMidLine && lastBlock.rows.at(-1) === MALFORMED) {
+    throw new Error('The feed is cut off in the middle of its last row.');
+  }
+  yield lastBlock;
 }
 
-/** Splits rows off `text` until at most `margin` characters are left. */
+/** Splits off the rows that are known to be whole. The rest waits for more text. */
 function splitRows(
   text: string,
-  margin: number,
   { delimiter, newline }: Header,
+  isEndOfFile: boolean,
 ): { lines: Cells[]; rest: string } {
   const lines: Cells[] = [];
   let rest = text;
-  for (let strayQuotes = 0; rest.length > margin; strayQuotes++) {
-    if (strayQuotes > MAX_STRAY_QUOTES_PER_BLOCK) {
-      throw new Error('Too many rows have a stray quote. Quotes inside a cell must be doubled.');
-    }
-    const input = rest;
-    Papa.parse<string[]>(input, {
+  for (let strayQuotes = 0; strayQuotes <= MAX_STRAY_QUOTES_PER_BLOCK; strayQuotes++) {
+    let end = 0;
+    Papa.parse<string[]>(rest, {
       delimiter,
       newline,
       step({ data, errors, meta }, parser) {
-        // A stray quote would swallow the rows below it, so parsing starts again on the next line.
-        const hasStrayQuote = errors.length > 0;
-        lines.push(hasStrayQuote ? MALFORMED : data);
-        rest = hasStrayQuote ? afterFirstLine(rest, newline) : input.slice(meta.cursor);
-        if (hasStrayQuote || rest.length <= margin) parser.abort();
+        const mayGoOn = meta.cursor === rest.length && !isEndOfFile;
+        if (mayGoOn || errors.length > 0) return parser.abort();
+        lines.push(data);
+        end = meta.cursor;
       },
     });
+    rest = rest.slice(end);
+    if (rest.length <= (isEndOfFile ? 0 : MAX_ROW_LENGTH)) return { lines, rest };
+
+    // A stray quote would swallow the rows below it, so parsing starts again on the next line.
+    lines.push(MALFORMED);
+    rest = afterFirstLine(rest, newline);
   }
-  return { lines, rest };
+  throw new Error('Too many rows have a stray quote. Quotes inside a cell must be doubled.');
 }
 
 function afterFirstLine(text: string, newline: string): string {

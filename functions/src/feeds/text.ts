@@ -15,11 +15,23 @@ export function shortened(text: string, maxLength: number): string {
   return `${start.trimEnd()}…`;
 }
 
+/**
+ * Copies text that is to be kept. V8 holds a cell as a view on the text around it, so keeping
+ * the cells themselves would keep the whole file in memory.
+ */
+export function copyOf(text: string): string {
+  return [text.slice(0, 1), text.slice(1)].join('');
+}
+
 /** Runs `read` once per distinct text. */
 export function memoized<T>(read: (text: string) => T): (text: string) => T {
   const results = new Map<string, T>();
   return (text) => {
-    if (!results.has(text)) results.set(text, read(text));
-    return results.get(text) as T;
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    const copy = copyOf(text);
+    const result = read(copy);
+    results.set(copy, result);
+    return result;
   };
 }
