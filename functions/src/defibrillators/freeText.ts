@@ -5,7 +5,8 @@ const MAX_LENGTH = 1000;
 
 const CONTACT_LABEL = /(?:\b(?:t[ée]l(?:[ée]phone)?|portable|e-?mail|mail|courriel)[ .:]{0,4})?/;
 const EMAIL = /[^\s@<>()/,;:]{1,64} ?@ ?[\w-]+(?:\.[\w-]+)+/;
-const NATIONAL_PHONE = /(?<!\d)0[1-9](?:(?:[ .-]{0,2}\d){8}|(?:\/\d\d){4})(?!\d)/;
+/** Ten digits and no more, which spares hours such as `08.30-12.00 14.00-18.00`. */
+const NATIONAL_PHONE = /(?<!\d)0[1-9](?:(?:[ .-]{0,2}\d){8}|(?:\/\d\d){4})(?!\d|\.\d\d\b)/;
 const INTERNATIONAL_PHONE =
   /(?:\(?\+|(?<!\d)00) ?(?:33|262|508|59[046]|68[179])\)?[ .-]?(?:\(0\)|0)?(?:[ .-]?\d){6,9}/;
 

@@ -1,4 +1,4 @@
-import { PRODUCT_CATEGORIES, type ProductCategory } from '@/src/shop/product';
+import type { ProductCategory } from '@/src/shop/product';
 
 import { folded } from '../feeds/text';
 import type { Item } from './merchantFeed';
@@ -7,17 +7,15 @@ import type { Item } from './merchantFeed';
 const GOOGLE_KITS = /^510\b|first aid kits$|(?:trousses|kits) de premiers (?:secours|soins)$/i;
 const GOOGLE_DRESSINGS = /^509\b|bandages$|pansements$/i;
 
-/** Each group is named after its category. `other` holds what is sold beside a defibrillator. */
-const CATEGORY_WORDS = new RegExp(
-  [
-    /(?<other>electrodes?|batter(?:ie|y|ies)|piles?|armoires?|boitiers?|cabinets?|housses?|supports?|panneaux?|signaletiques?|accessoires?|accessor(?:y|ies)|(?:aed|defibrillator) (?:pads|battery|cabinet))/,
-    /(?<kit>trousses?|mallettes?|valises?|(?:kits?|sacs?|coffrets?) (?:de )?(?:premiers )?(?:secours|soins)|first.aid kits?|^kits?$)/,
-    /(?<defibrillator>defibrillat(?:eur|or)s?|dae|aeds?)/,
-    /(?<dressing>pansements?|compresses?|bandes?|bandages?|sparadraps?|dressings?|plasters?)/,
-  ]
-    .map(({ source }) => `\\b${source}\\b`)
-    .join('|'),
-);
+const CATEGORY_WORDS: [ProductCategory, RegExp][] = [
+  // What is sold beside a defibrillator, and so has its name in the title.
+  ['other', /\b(electrode|batterie|pile|armoire|boitier|housse|support|panneau|accessoire)[sx]?\b/],
+  ['other', /\b(aed|defibrillator) (pads|battery|cabinet|sign)\b/],
+  ['kit', /\b(trousse|mallette|valise|first.aid kit)s?\b|^kits?$/],
+  ['kit', /\b(kit|sac|coffret)s? (de )?(premiers )?(secours|soins)\b/],
+  ['defibrillator', /\b(defibrillateur|defibrillator|dae|aed)s?\b/],
+  ['dressing', /\b(pansement|compresse|bande|bandage|sparadrap|dressing|plaster)s?\b/],
+];
 
 /** Most feeds give neither a Google category nor a product type, which leaves the title. */
 export function readCategory(item: Item, title: string, typeParts: string[]): ProductCategory {
@@ -33,6 +31,8 @@ export function readCategory(item: Item, title: string, typeParts: string[]): Pr
 /** The first telling word decides, and what a thing is for doesn't count. */
 function categoryNamedIn(text: string): ProductCategory | undefined {
   const [thing = ''] = folded(text).split(/ (?:pour|for) /);
-  const groups = CATEGORY_WORDS.exec(thing)?.groups;
-  return PRODUCT_CATEGORIES.find((category) => groups?.[category] !== undefined);
+  const [first] = CATEGORY_WORDS.filter(([, words]) => words.test(thing)).sort(
+    ([, a], [, b]) => thing.search(a) - thing.search(b),
+  );
+  return first?.[0];
 }
