@@ -54,6 +54,11 @@ async function main(): Promise<void> {
   await refresh(feeds, { destination, now: new Date(), log: console.error });
 }
 
+// A reader such as `head` may leave before a dry run has printed everything.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 main().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
