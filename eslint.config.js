@@ -22,10 +22,15 @@ module.exports = defineConfig([
     ignores: ['__tests__/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   mayNotImport(['index.ts', 'app/**'], [...unshipped, 'functions']),
   mayNotImport(['components/**'], [...unshipped, 'functions', 'app']),
   mayNotImport(['src/**'], [...unshipped, 'functions', 'app', 'components']),

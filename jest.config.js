@@ -1,3 +1,6 @@
+// Dates are tested on France's clock, with its two changes a year.
+process.env.TZ = 'Europe/Paris';
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   restoreMocks: true,

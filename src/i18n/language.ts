@@ -4,3 +4,5 @@ export type Language = (typeof LANGUAGES)[number];
 
 /** One text in every language, side by side. */
 export type Localized = Record<Language, string>;
+
+export const LANGUAGE_NAMES: Localized = { fr: 'Français', en: 'English' };

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { colors, radii, spacing } from './tokens';
+
+interface Props {
+  icon: IconName | 'spinner';
+  title: string;
+  text?: string;
+  /** The way out, usually a `Button`. */
+  children?: ReactNode;
+}
+
+/** A loading, empty, offline or error state. */
+export function StateMessage({ icon, title, text, children }: Props): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.disc}>
+        {icon === 'spinner' ? (
+          <ActivityIndicator color={colors.primary} />
+        ) : (
+          <Icon name={icon} size={30} color="primary" />
+        )}
+      </View>
+      <AppText role="heading" variant="title" centered>
+        {title}
+      </AppText>
+      {text ? (
+        <AppText color="textSecondary" centered>
+          {text}
+        </AppText>
+      ) : null}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl },
+  disc: {
+    width: 64,
+    height: 64,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+});

@@ -1,0 +1,3 @@
+import { defineStrings } from '../defineStrings';
+
+export const finder = defineStrings({ fr: { title: 'finder' }, en: { title: 'finder' } });

@@ -1,0 +1,17 @@
+export { about } from './about';
+export { calling } from './calling';
+export { common } from './common';
+export { cpr } from './cpr';
+export { emergency } from './emergency';
+export { finder } from './finder';
+export { guides } from './guides';
+export { home } from './home';
+export { onboarding } from './onboarding';
+export { privacy } from './privacy';
+export { profile } from './profile';
+export { progress } from './progress';
+export { quiz } from './quiz';
+export { reminder } from './reminder';
+export { review } from './review';
+export { shop } from './shop';
+export { trainer } from './trainer';

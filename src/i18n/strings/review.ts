@@ -1,0 +1,38 @@
+import { defineStrings } from '../defineStrings';
+
+export const review = defineStrings({
+  fr: {
+    title: 'Révisions',
+    hint: 'Une minute pour ne pas oublier',
+    toReview: 'À revoir',
+    upcoming: 'À venir',
+    retryQuiz: 'Refaire le quiz',
+    quickReview: 'Révision',
+    oneMinute: '1 min',
+    nothingDue: 'Rien à revoir aujourd’hui',
+    nothingDueHint: 'La première révision d’un guide arrive 7 jours après son quiz réussi.',
+    putInOrder: 'Touchez les gestes dans l’ordre',
+    rightOrder: 'Le bon ordre :',
+    passed: 'Révision réussie',
+    failed: 'Pas encore',
+    failedHint: 'Il faut le bon ordre et les trois réponses. Vous pouvez réessayer tout de suite.',
+    nextOn: 'Prochaine révision le %{date}.',
+  },
+  en: {
+    title: 'Reviews',
+    hint: 'A minute to keep it fresh',
+    toReview: 'To review',
+    upcoming: 'Coming up',
+    retryQuiz: 'Retry the quiz',
+    quickReview: 'Review',
+    oneMinute: '1 min',
+    nothingDue: 'Nothing to review today',
+    nothingDueHint: 'A guide’s first review comes 7 days after you pass its quiz.',
+    putInOrder: 'Tap the actions in order',
+    rightOrder: 'The right order:',
+    passed: 'Review passed',
+    failed: 'Not yet',
+    failedHint: 'It takes the right order and all three answers. You can try again right away.',
+    nextOn: 'Next review on %{date}.',
+  },
+});

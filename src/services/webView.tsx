@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+export type WebViewProps = object;
+
+export function PhoneWebView(_props: WebViewProps): ReactElement {
+  return <></>;
+}
