@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/pictures/Picture';
+import { AppText, Card, spacing, useLargeText } from '@/components/ui';
+import type { EmergencyCard } from '@/src/emergency/cards/card';
+import { useI18n } from '@/src/i18n/I18nProvider';
+import { CoolingTimer } from './CoolingTimer';
+import { FullGuideButton } from './FullGuideButton';
+import { PoisonCentreButton } from './PoisonCentreButton';
+import { ToCprButton } from './ToCprButton';
+import { TourniquetTime } from './TourniquetTime';
+
+const TOOLS = {
+  tourniquet: <TourniquetTime />,
+  cooling: <CoolingTimer />,
+  poisonCentre: <PoisonCentreButton />,
+};
+
+export function CardSteps({ card }: { card: EmergencyCard }): ReactElement {
+  const { localize } = useI18n();
+  const stacked = useLargeText();
+  return (
+    <>
+      {card.steps.map(({ picture, text, detail, tool }, index) => (
+        <Card key={picture} style={styles.step}>
+          <View style={stacked ? styles.stack : styles.row}>
+            <Picture id={picture} style={!stacked && styles.picture} />
+            <AppText
+              variant="button"
+              style={!stacked && styles.text}
+            >{`${index + 1}. ${localize(text)}`}</AppText>
+          </View>
+          <AppText>{localize(detail)}</AppText>
+          {tool && TOOLS[tool]}
+        </Card>
+      ))}
+      {!card.opensCpr && <ToCprButton age={card.age} />}
+      <FullGuideButton guideId={card.linkedGuideId} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { flexDirection: 'column-reverse', gap: spacing.sm },
+  picture: { width: '46%' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  colors,
+  Icon,
+  radii,
+  spacing,
+  Touchable,
+  useShortScreen,
+  type IconName,
+} from '@/components/ui';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What one sees, since a bystander may not know the name for it. */
+  signs: string;
+  urgent: boolean;
+  onPress: () => void;
+}
+
+export function SituationTile({ icon, title, signs, urgent, onPress }: Props): ReactElement {
+  const short = useShortScreen();
+  const ink = urgent ? 'white' : 'text';
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, short && styles.short, urgent && styles.urgent]}
+    >
+      {!short && <Icon name={icon} size={32} color={urgent ? 'white' : 'emergencyDeep'} />}
+      <AppText variant={short ? 'control' : 'button'} color={ink}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color={ink}>
+        {signs}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  short: {
+    justifyContent: 'center',
+    gap: 0,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.xs,
+    borderRadius: radii.lg,
+  },
+  urgent: { backgroundColor: colors.emergencyDark },
+});

@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { illustrations } from '@/assets/illustrations';
+import { colors, radii } from '@/components/ui';
+import { useI18n } from '@/src/i18n/I18nProvider';
+import { PICTURE_DESCRIPTIONS } from '@/src/pictures/descriptions';
+import type { PictureId } from '@/src/pictures/pictureId';
+
+const ASPECT_RATIO = 4 / 3;
+
+interface Props {
+  id: PictureId;
+  /** Hides it from screen readers, inside a control that has its own name. */
+  decorative?: boolean;
+  maxHeight?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A bundled illustration on its tinted ground, as wide as its parent unless `style` says. */
+export function Picture({ id, decorative = false, maxHeight, style }: Props): ReactElement {
+  const { localize } = useI18n();
+  const description = decorative ? undefined : PICTURE_DESCRIPTIONS[id];
+  return (
+    <View
+      accessible={!decorative}
+      aria-hidden={decorative}
+      role="img"
+      aria-label={description && localize(description)}
+      style={[styles.ground, style]}
+    >
+      <Image
+        source={(illustrations as Record<string, number>)[id]}
+        style={[styles.image, { maxWidth: maxHeight && maxHeight * ASPECT_RATIO }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    backgroundColor: colors.primaryTint,
+  },
+  image: { width: '100%', aspectRatio: ASPECT_RATIO },
+});
