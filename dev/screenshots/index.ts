@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+import { chromium } from 'playwright-core';
+import * as v from 'valibot';
+import { LANGUAGES } from '@/src/i18n/language';
+import { createTranslator } from '@/src/i18n/translator';
+import { createVisitor } from './visitor';
+import { cprWalk } from './walks/cpr';
+import { emergencyWalk } from './walks/emergency';
+import { finderWalk } from './walks/finder';
+import { learningWalk } from './walks/learning';
+import { profileWalk } from './walks/profile';
+import { shopWalk } from './walks/shop';
+import { trainingWalk } from './walks/training';
+
+const WALKS = {
+  learning: learningWalk,
+  emergency: emergencyWalk,
+  cpr: cprWalk,
+  finder: finderWalk,
+  shop: shopWalk,
+  training: trainingWalk,
+  profile: profileWalk,
+};
+
+const DEVICES = {
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+};
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      url: { type: 'string', default: 'http://localhost:8081' },
+      device: { type: 'string', default: 'phone' },
+      language: { type: 'string', default: 'fr' },
+      text: { type: 'string', default: '1' },
+    },
+  });
+  const { viewport, insets } =
+    DEVICES[v.parse(v.picklist(['small', 'phone', 'tablet']), values.device)];
+  const translator = createTranslator(v.parse(v.picklist(LANGUAGES), values.language));
+  const folder = `screenshots/${values.device}-${values.language}-${values.text}`;
+
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const browser = await chromium.launch({ executablePath });
+  try {
+    const page = await browser.newPage({
+      viewport,
+      deviceScaleFactor: 2,
+      locale: translator.locale,
+      timezoneId: 'Europe/Paris',
+    });
+    page.on('pageerror', (error) => console.error(error));
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    const visitor = createVisitor(page, translator, { ...values, folder });
+    for (const [name, walk] of Object.entries(WALKS)) {
+      if (positionals.length === 0 || positionals.includes(name)) await walk(visitor);
+    }
+    console.log(`Saved in ${folder}`);
+  } finally {
+    await browser.close();
+  }
+}
+
+void main();

@@ -1,0 +1,5 @@
+import type { Walk } from '../visitor';
+
+export const finderWalk: Walk = async ({ open }) => {
+  await open();
+};

@@ -1,0 +1,1 @@
+export { PhoneWebView as SampleShopView } from '@/src/services/webView';

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { WebViewProps } from '@/src/services/webView';
+
+export function WebViewStandIn(_props: WebViewProps): ReactElement {
+  return <></>;
+}
