@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import { fonts } from '@/components/ui';
-import type { Services } from '@/src/services/services';
+import type { Switchboard } from './switches/switchboard';
+import { SwitchPanel } from './switches/SwitchPanel';
 
 // A `require`, because merely importing the native map crashes a browser.
-const { services }: { services: Services } =
+const { board, showsSwitches }: { board: Switchboard; showsSwitches: boolean } =
   Platform.OS === 'web' ? require('./preview/services') : require('./phone/services');
 
 function DevApp(): ReactElement | null {
@@ -17,7 +18,13 @@ function DevApp(): ReactElement | null {
     [fonts.semiBold]: require('../assets/fonts/Inter-SemiBold.ttf'),
     [fonts.bold]: require('../assets/fonts/Inter-Bold.ttf'),
   });
-  return loaded || error ? <App services={services} /> : null;
+  if (!loaded && !error) return null;
+  return (
+    <>
+      <App services={board.services} />
+      {showsSwitches && <SwitchPanel board={board} />}
+    </>
+  );
 }
 
 registerRootComponent(DevApp);

@@ -1,14 +1,23 @@
 import Constants from 'expo-constants';
 import { createEmulatorCatalog } from '@/dev/emulatorCatalog';
 import { SampleShopView } from '@/dev/shop/SampleShopView';
+import { createSwitchboard } from '@/dev/switches/switchboard';
 import { phoneServices } from '@/src/services/phoneServices';
 import type { Services } from '@/src/services/services';
 
 /** The emulator runs on the machine that serves the bundle. */
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
-export const services: Services = {
+const services: Services = {
   ...phoneServices,
   catalog: createEmulatorCatalog(host),
   WebView: SampleShopView,
 };
+
+export const board = createSwitchboard(services, {
+  network: 'device',
+  permission: 'device',
+  position: 'device',
+});
+
+export const showsSwitches = true;

@@ -1,5 +1,7 @@
 import type { Fix, Location, LocationAccess } from '@/src/services/location';
 
+export const CHATELET = { lat: 48.8584, lon: 2.347 };
+
 export interface LocationStandIn extends Location {
   access: LocationAccess;
   /** Null is a phone that gets no fix. */
@@ -7,7 +9,7 @@ export interface LocationStandIn extends Location {
 }
 
 export function createLocationStandIn(): LocationStandIn {
-  let fix: Fix | null = { lat: 48.8584, lon: 2.347, accuracy: 8, takenAt: Date.now() };
+  let fix: Fix | null = { ...CHATELET, accuracy: 8, takenAt: Date.now() };
   const listeners = new Set<(fix: Fix) => void>();
   const location: LocationStandIn = {
     access: 'granted',
@@ -16,6 +18,7 @@ export function createLocationStandIn(): LocationStandIn {
       if (next) listeners.forEach((listener) => listener(next));
     },
     requestAccess: async () => location.access,
+    checkAccess: async () => location.access,
     lastKnown: async () => fix,
     async watch(listener) {
       listeners.add(listener);

@@ -14,6 +14,8 @@ export type LocationAccess = 'granted' | 'denied' | 'switchedOff';
 export interface Location {
   /** Asks for the permission if need be. */
   requestAccess(): Promise<LocationAccess>;
+  /** Never asks. */
+  checkAccess(): Promise<LocationAccess>;
   lastKnown(): Promise<Fix | null>;
   /** Reports fixes as they come, which indoors may be never. Resolves to how to stop. */
   watch(listener: (fix: Fix) => void): Promise<() => void>;
@@ -28,12 +30,14 @@ function toFix({ coords, timestamp }: ExpoLocation.LocationObject): Fix {
   };
 }
 
+async function accessBy(permission: () => Promise<{ granted: boolean }>): Promise<LocationAccess> {
+  if (!(await ExpoLocation.hasServicesEnabledAsync())) return 'switchedOff';
+  return (await permission()).granted ? 'granted' : 'denied';
+}
+
 export const phoneLocation: Location = {
-  async requestAccess() {
-    if (!(await ExpoLocation.hasServicesEnabledAsync())) return 'switchedOff';
-    const { granted } = await ExpoLocation.requestForegroundPermissionsAsync();
-    return granted ? 'granted' : 'denied';
-  },
+  requestAccess: () => accessBy(ExpoLocation.requestForegroundPermissionsAsync),
+  checkAccess: () => accessBy(ExpoLocation.getForegroundPermissionsAsync),
   async lastKnown() {
     const position = await ExpoLocation.getLastKnownPositionAsync();
     return position && toFix(position);
