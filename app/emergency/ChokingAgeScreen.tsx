@@ -34,6 +34,7 @@ export function ChokingAgeScreen({ navigation }: ScreenProps<'ChokingAge'>): Rea
 
 const styles = StyleSheet.create({
   choice: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -41,6 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  picture: { width: '54%' },
+  picture: { width: '58%' },
   texts: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export function HomeScreen(): ReactElement {
         <Section title={t('review.toReview')}>
           <RowGroup>
             {revisits.slice(0, REVISITS_SHOWN).map((revisit) => (
-              <RevisitRow key={revisit.guideId} revisit={revisit} />
+              <RevisitRow key={`${revisit.kind} ${revisit.guideId}`} revisit={revisit} />
             ))}
             {revisits.length > REVISITS_SHOWN && (
               <Row

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { Sheet } from '@/components/ui';
+import { Platform, StyleSheet, View } from 'react-native';
+import { CrashBoundary } from '@/components/layout/CrashBoundary';
+import { IconButton, Sheet } from '@/components/ui';
 import { useCpr } from '@/src/cpr/CprProvider';
 import { smsBody } from '@/src/emergency/coordinates';
 import { callUrl, SMS_NUMBER, smsUrl } from '@/src/emergency/numbers';
@@ -20,6 +21,7 @@ export function CallProvider({ children }: { children: ReactNode }): ReactElemen
   const i18n = useI18n();
   const { send } = useCpr();
   const [page, setPage] = useState<SheetPage | null>(null);
+  const close = (): void => setPage(null);
 
   const calling: Calling = {
     call(number) {
@@ -40,11 +42,17 @@ export function CallProvider({ children }: { children: ReactNode }): ReactElemen
     <CallContext value={calling}>
       {children}
       {page && (
-        <Sheet title={i18n.t(`calling.${page.name}`)} onClose={() => setPage(null)}>
-          {page.name === 'numbers' && <NumberList />}
-          {page.name === 'whereAmI' && <WhereAmI />}
-          {'number' in page && <LargeNumber number={page.number} />}
-        </Sheet>
+        <View style={StyleSheet.absoluteFill}>
+          <CrashBoundary
+            headerStart={<IconButton icon="close" label={i18n.t('common.close')} onPress={close} />}
+          >
+            <Sheet title={i18n.t(`calling.${page.name}`)} onClose={close}>
+              {page.name === 'numbers' && <NumberList />}
+              {page.name === 'whereAmI' && <WhereAmI />}
+              {'number' in page && <LargeNumber number={page.number} />}
+            </Sheet>
+          </CrashBoundary>
+        </View>
       )}
     </CallContext>
   );

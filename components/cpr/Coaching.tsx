@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { AppText, useShortScreen } from '@/components/ui';
 import type { Age } from '@/src/cpr/age';
 import { useCue } from '@/src/cpr/BeatProvider';
 import { GESTURES } from '@/src/cpr/gestures';
@@ -10,13 +9,10 @@ import { GestureRow } from './GestureRow';
 export function Coaching({ age }: { age: Age }): ReactElement {
   const { t } = useI18n();
   const cue = useCue();
-  const short = useShortScreen();
   return (
-    <>
-      <AppText variant={short ? 'bar' : 'instruction'} color="white" centered>
-        {t(`cpr.${cue}`)}
-      </AppText>
-      <GestureRow gesture={GESTURES[age][cue === 'breaths' ? 'breaths' : 'hands']} />
-    </>
+    <GestureRow
+      cue={t(`cpr.${cue}`)}
+      gesture={GESTURES[age][cue === 'breaths' ? 'breaths' : 'hands']}
+    />
   );
 }

@@ -4,63 +4,50 @@ import { Button, spacing, targets, useSingleTap } from '@/components/ui';
 import { useCpr } from '@/src/cpr/CprProvider';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
+const AED_HERE = {
+  label: 'cpr.aedHere',
+  look: 'good',
+  icon: undefined,
+  type: 'aedArrived',
+} as const;
+const PAUSE = { label: 'cpr.pause', look: 'secondary', icon: 'pause', type: 'paused' } as const;
+const RESUME = { label: 'cpr.resume', look: 'primary', icon: 'play', type: 'started' } as const;
+
 export function Controls(): ReactElement {
   const { t } = useI18n();
   const { session, send } = useCpr();
-  // Stop takes Start's place, and a shaking hand taps twice.
+  // Each button takes another's place, and a shaking hand taps twice.
   const sendOnce = useSingleTap(send);
 
   if (session.status === 'idle') {
     return (
-      <Button
-        look="secondary"
-        icon="play"
-        label={t('cpr.start')}
-        onPress={() => sendOnce({ type: 'started' })}
-      />
+      <Button icon="play" label={t('cpr.start')} onPress={() => sendOnce({ type: 'started' })} />
     );
   }
+  const whileRunning = session.aedPresent ? PAUSE : AED_HERE;
+  const { label, look, icon, type } = session.status === 'paused' ? RESUME : whileRunning;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, session.aedPresent && styles.large]}>
       <Button
         look="night"
         label={t('cpr.stop')}
         onPress={() => sendOnce({ type: 'stopped' })}
         style={styles.stop}
       />
-      {session.status === 'paused' && (
-        <Button
-          look="good"
-          icon="play"
-          label={t('cpr.resume')}
-          onPress={() => sendOnce({ type: 'started' })}
-          style={styles.large}
-        />
-      )}
-      {session.status !== 'paused' && session.aedPresent && (
-        <Button
-          look="secondary"
-          icon="pause"
-          label={t('cpr.pause')}
-          onPress={() => sendOnce({ type: 'paused' })}
-          style={styles.large}
-        />
-      )}
-      {session.status !== 'paused' && !session.aedPresent && (
-        <Button
-          look="good"
-          label={t('cpr.aedHere')}
-          onPress={() => sendOnce({ type: 'aedArrived' })}
-          style={styles.wide}
-        />
-      )}
+      <Button
+        look={look}
+        icon={icon}
+        label={t(label)}
+        onPress={() => sendOnce({ type })}
+        style={styles.main}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  stop: { paddingHorizontal: spacing.lg },
-  wide: { flex: 1 },
-  large: { flex: 1, minHeight: targets.callBar },
+  large: { minHeight: targets.callBar },
+  stop: { paddingHorizontal: spacing.md },
+  main: { flex: 1 },
 });

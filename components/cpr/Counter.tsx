@@ -10,7 +10,7 @@ import { Pulse } from './Pulse';
 export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
   const { t } = useI18n();
   const { phase, count, cycle } = useBeat();
-  const size = useShortScreen() ? 156 : 200;
+  const size = useShortScreen() ? 144 : 184;
   const breathing = phase === 'breathing';
   const { compressions, breathsMs } = RHYTHMS[rhythm];
   return (
@@ -41,7 +41,7 @@ export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
 const styles = StyleSheet.create({
   ring: {
     alignSelf: 'center',
-    padding: spacing.sm,
+    padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.nightRaised,
   },

@@ -5,21 +5,28 @@ import { AppText, spacing, useShortScreen } from '@/components/ui';
 import type { Gesture } from '@/src/cpr/gestures';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
-export function GestureRow({ gesture }: { gesture: Gesture }): ReactElement {
+export function GestureRow({ gesture, cue }: { gesture: Gesture; cue?: string }): ReactElement {
   const { t } = useI18n();
   const short = useShortScreen();
   return (
     <View style={styles.row}>
       <Picture id={gesture.picture} style={styles.picture} />
-      <AppText variant={short ? 'control' : 'button'} color="white" style={styles.text}>
-        {t(gesture.text)}
-      </AppText>
+      <View style={styles.texts}>
+        {cue ? (
+          <AppText variant={short ? 'bar' : 'title'} color="white">
+            {cue}
+          </AppText>
+        ) : null}
+        <AppText variant="control" color="white">
+          {t(gesture.text)}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  picture: { width: '44%' },
-  text: { flex: 1 },
+  picture: { width: '38%' },
+  texts: { flex: 1, gap: 2 },
 });

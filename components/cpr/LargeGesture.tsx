@@ -7,7 +7,8 @@ import { useI18n } from '@/src/i18n/I18nProvider';
 import { GestureRow } from './GestureRow';
 
 /** What the bars and the texts around the picture take of the screen's height. */
-const HEIGHT_TAKEN = 630;
+const HEIGHT_TAKEN = 650;
+const SMALLEST_HEIGHT = 130;
 
 /** A gesture drawn as large as it can be while the texts under it stay on screen. */
 export function LargeGesture({ gesture }: { gesture: Gesture }): ReactElement {
@@ -16,7 +17,7 @@ export function LargeGesture({ gesture }: { gesture: Gesture }): ReactElement {
   if (useShortScreen()) return <GestureRow gesture={gesture} />;
   return (
     <>
-      <Picture id={gesture.picture} maxHeight={height - HEIGHT_TAKEN} />
+      <Picture id={gesture.picture} maxHeight={Math.max(SMALLEST_HEIGHT, height - HEIGHT_TAKEN)} />
       <AppText variant="title" color="white">
         {t(gesture.text)}
       </AppText>

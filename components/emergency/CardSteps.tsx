@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/pictures/Picture';
-import { AppText, Card, spacing, useLargeText } from '@/components/ui';
+import { AppText, Card, colors, radii, spacing, useLargeText } from '@/components/ui';
 import type { EmergencyCard } from '@/src/emergency/cards/card';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { CoolingTimer } from './CoolingTimer';
@@ -24,11 +24,17 @@ export function CardSteps({ card }: { card: EmergencyCard }): ReactElement {
       {card.steps.map(({ picture, text, detail, tool }, index) => (
         <Card key={picture} style={styles.step}>
           <View style={stacked ? styles.stack : styles.row}>
-            <Picture id={picture} style={!stacked && styles.picture} />
-            <AppText
-              variant="button"
-              style={!stacked && styles.text}
-            >{`${index + 1}. ${localize(text)}`}</AppText>
+            <View style={!stacked && styles.picture}>
+              <Picture id={picture} />
+              <View style={styles.number}>
+                <AppText variant="control" color="white">
+                  {index + 1}
+                </AppText>
+              </View>
+            </View>
+            <AppText variant={stacked ? 'title' : 'button'} style={!stacked && styles.text}>
+              {localize(text)}
+            </AppText>
           </View>
           <AppText>{localize(detail)}</AppText>
           {tool && TOOLS[tool]}
@@ -45,5 +51,16 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stack: { flexDirection: 'column-reverse', gap: spacing.sm },
   picture: { width: '46%' },
+  number: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: -spacing.xs,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.night,
+  },
   text: { flex: 1 },
 });

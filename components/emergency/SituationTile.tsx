@@ -32,7 +32,7 @@ export function SituationTile({ icon, title, signs, urgent, onPress }: Props): R
       <AppText variant={short ? 'control' : 'button'} color={ink}>
         {title}
       </AppText>
-      <AppText variant="caption" color={ink}>
+      <AppText variant={short ? 'caption' : 'captionStrong'} color={ink}>
         {signs}
       </AppText>
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, colors, Icon, radii, spacing, targets, Touchable } from '@/components/ui';
+import { useI18n } from '@/src/i18n/I18nProvider';
 
 const LOOKS = {
   plain: { icon: 'ellipse-outline', ink: 'text', border: 'track', fill: 'card' },
@@ -23,10 +24,12 @@ interface Props {
 }
 
 export function ChoiceButton({ label, look, chosen, onPress }: Props): ReactElement {
+  const { t } = useI18n();
   const { icon, ink, border, fill } = LOOKS[look];
   return (
     <Touchable
       role="radio"
+      aria-label={look === 'right' ? t('quiz.rightAnswer', { answer: label }) : label}
       aria-checked={chosen}
       onPress={onPress}
       style={[styles.choice, { borderColor: colors[border], backgroundColor: colors[fill] }]}

@@ -42,11 +42,6 @@ export function QuestionsPage({ title, questions, onFinish }: Props): ReactEleme
     );
   }
 
-  const rightChoice = question.choices.find(({ correct }) => correct);
-  const correction =
-    rightChoice && !chosen?.correct
-      ? `${t('quiz.rightAnswer', { answer: localize(rightChoice.text) })}\n`
-      : '';
   const next =
     index < questions.length - 1
       ? { label: t('common.next'), onPress: () => setIndex(index + 1) }
@@ -73,12 +68,7 @@ export function QuestionsPage({ title, questions, onFinish }: Props): ReactEleme
           onPress={() => choose(choice)}
         />
       ))}
-      {chosen && (
-        <Verdict
-          correct={chosen.correct}
-          explanation={correction + localize(question.explanation)}
-        />
-      )}
+      {chosen && <Verdict correct={chosen.correct} explanation={localize(question.explanation)} />}
     </Page>
   );
 }

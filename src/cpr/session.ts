@@ -83,7 +83,10 @@ function changesFor(session: CprSession, event: CprEvent, now: number): Partial<
     case 'aedArrived':
       return { aedPresent: true, voiceOn: false };
     case 'aedDismissed':
-      return { aedPresent: false };
+      return {
+        aedPresent: false,
+        status: session.status === 'paused' ? 'running' : session.status,
+      };
   }
 }
 

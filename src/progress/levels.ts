@@ -14,7 +14,7 @@ export const LEVELS: [Level, ...Level[]] = [
   { number: 4, minXp: 450, name: { fr: 'Relais', en: 'Helping hand' } },
   { number: 5, minXp: 700, name: { fr: 'Renfort', en: 'Ally' } },
   { number: 6, minXp: 1000, name: { fr: 'Sang-froid', en: 'Cool head' } },
-  { number: 7, minXp: 1350, name: { fr: 'Main sûre', en: 'Steady hand' } },
+  { number: 7, minXp: 1350, name: { fr: 'Main sûre', en: 'Safe hands' } },
   { number: 8, minXp: 1750, name: { fr: 'Pilier', en: 'Pillar' } },
   { number: 9, minXp: 2200, name: { fr: 'Maillon fort', en: 'Strong link' } },
   { number: 10, minXp: 2700, name: { fr: 'Expert', en: 'Expert' } },
