@@ -14,12 +14,22 @@ const onNode = (folder) => ({
 });
 
 const onPhone = (platform) => ({
-  moduleNameMapper: shared.moduleNameMapper,
+  // The bottom sheet runs from its source, as on a phone: its prebuilt copy has no worklets.
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpPhone.ts'],
   testMatch: ['<rootDir>/__tests__/app/**/*.test.{ts,tsx}'],
+  // The preset's list, plus the bottom sheet.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
   clearMocks: true,
 });
 
