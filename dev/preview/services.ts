@@ -23,7 +23,10 @@ const services: Services = {
   storage: AsyncStorage,
 };
 
-export const board = createSwitchboard(services, v.parse(ConditionsSchema, query));
+export const board = createSwitchboard(
+  services,
+  v.parse(ConditionsSchema, { position: 'chatelet', ...query }),
+);
 
 /** A browser driven by a script is taking screenshots. */
 export const showsSwitches = !navigator.webdriver;

@@ -5,6 +5,9 @@ import type { Network } from '@/src/services/network';
 import type { Services } from '@/src/services/services';
 import { fixFor, type Conditions } from './conditions';
 
+/** As a phone does, or an imposed position would grow old. */
+const REPORT_EVERY_MS = 5000;
+
 export interface Switchboard {
   services: Services;
   conditions: Conditions;
@@ -16,6 +19,10 @@ export function createSwitchboard(device: Services, initial: Conditions): Switch
   const imposed = { location: createLocationStandIn(), network: createNetworkStandIn() };
   const source = (): Location =>
     board.conditions.position === 'device' ? device.location : imposed.location;
+
+  function reportPosition(): void {
+    imposed.location.moveTo(fixFor(board.conditions.position, Date.now()));
+  }
 
   async function overNetwork<Result>(read: () => Promise<Result>): Promise<Result> {
     if (board.conditions.network === 'offline') throw new Error('The network is switched off');
@@ -58,7 +65,7 @@ export function createSwitchboard(device: Services, initial: Conditions): Switch
     set(conditions) {
       board.conditions = conditions;
       imposed.network.setOnline(conditions.network !== 'offline');
-      imposed.location.moveTo(fixFor(conditions.position, Date.now()));
+      reportPosition();
     },
     services: {
       ...device,
@@ -71,5 +78,6 @@ export function createSwitchboard(device: Services, initial: Conditions): Switch
     },
   };
   board.set(initial);
+  setInterval(reportPosition, REPORT_EVERY_MS);
   return board;
 }

@@ -44,7 +44,13 @@ export const phoneLocation: Location = {
   },
   async watch(listener) {
     const subscription = await ExpoLocation.watchPositionAsync(
-      { accuracy: ExpoLocation.Accuracy.High },
+      {
+        accuracy: ExpoLocation.Accuracy.High,
+        // Android would otherwise report only every 50 m, and someone standing still would seem lost.
+        distanceInterval: 0,
+        // Declining Google's offer of better accuracy would fail the watch, where GPS alone serves.
+        mayShowUserSettingsDialog: false,
+      },
       (position) => listener(toFix(position)),
     );
     return () => subscription.remove();

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, spacing, Touchable, useShortScreen } from '@/components/ui';
+import type { Aed } from '@/src/defibrillators/aed';
+import type { RankedAed } from '@/src/defibrillators/recommend';
+import { useI18n } from '@/src/i18n/I18nProvider';
+import { AccessLines } from './AccessLines';
+import { RankPin } from './RankPin';
+import { Reach } from './Reach';
+import { WalkButton } from './WalkButton';
+
+interface Props {
+  device: RankedAed;
+  /** For the device to try when the first turns out to be locked in. */
+  second?: boolean;
+  onOpen: (aed: Aed) => void;
+}
+
+/** A device to go to. The access notes, which can be long, come after the button. */
+export function AnswerCard({ device, second, onOpen }: Props): ReactElement {
+  const { t } = useI18n();
+  const short = useShortScreen();
+  const { aed, metres, availability } = device;
+  return (
+    <Card style={styles.stack}>
+      {second && (
+        <AppText role="heading" variant="section" color="textSecondary">
+          {t('finder.surer')}
+        </AppText>
+      )}
+      <Touchable onPress={() => onOpen(aed)} style={styles.stack}>
+        <View style={styles.heading}>
+          <RankPin device={device} />
+          <AppText
+            variant={short || second ? 'bar' : 'title'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {aed.name}
+          </AppText>
+          <Icon name="chevron-forward" size={18} />
+        </View>
+        <Reach metres={metres} availability={availability} />
+      </Touchable>
+      <WalkButton to={aed} look={second ? 'secondary' : undefined} />
+      {!second && <AccessLines aed={aed} small />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui';
+import { formatDistance } from '@/src/defibrillators/directions';
+import { useI18n } from '@/src/i18n/I18nProvider';
+import type { Fix } from '@/src/services/location';
+
+interface Props {
+  fix: Fix;
+  old: boolean;
+  approximate: boolean;
+}
+
+export function PositionDoubts({ fix, old, approximate }: Props): ReactElement | null {
+  const i18n = useI18n();
+  const { t, formatTime } = i18n;
+  const doubts: string[] = [];
+  if (old) doubts.push(t('finder.oldPosition', { time: formatTime(new Date(fix.takenAt)) }));
+  if (approximate) {
+    doubts.push(
+      fix.accuracy === null
+        ? t('finder.unknownAccuracy')
+        : t('finder.approximatePosition', { distance: formatDistance(fix.accuracy, i18n) }),
+    );
+  }
+  return doubts.length > 0 ? <Notice icon="locate-outline" text={doubts.join(' ')} /> : null;
+}
