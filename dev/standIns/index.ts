@@ -1,3 +1,4 @@
+import { samplePhotoSource } from '@/dev/shop/sampleSeller';
 import type { Services } from '@/src/services/services';
 import { createCatalogStandIn, type CatalogStandIn } from './catalog';
 import { createLinksStandIn, type LinksStandIn } from './links';
@@ -29,6 +30,7 @@ export function createStandIns(): StandIns {
     location: createLocationStandIn(),
     network: createNetworkStandIn(),
     notifications: createNotificationsStandIn(),
+    photoSource: samplePhotoSource,
     sound: createSoundStandIn(),
     speech: createSpeechStandIn(),
     storage: createStorageStandIn(),

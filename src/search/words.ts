@@ -1,4 +1,6 @@
 const ACCENTS = /[\u0300-\u036f]/g;
+/** All but digits and the letters of any alphabet. `\p{L}` would count the apostrophe ʼ as one. */
+const BETWEEN_WORDS = /[^\p{Ll}\p{Lo}0-9]+/u;
 const PLURAL_S = /^(.{3,})s$/;
 
 /** The words of a text, without case, accents, ligatures, punctuation or a plural s. */
@@ -9,7 +11,7 @@ export function searchWords(text: string): string[] {
     .replace(ACCENTS, '')
     .replace(/œ/g, 'oe')
     .replace(/æ/g, 'ae')
-    .split(/[^a-z0-9]+/)
+    .split(BETWEEN_WORDS)
     .filter((word) => word !== '')
     .map((word) => word.replace(PLURAL_S, '$1'));
 }

@@ -8,8 +8,18 @@ export interface Network {
 export const phoneNetwork: Network = {
   watch(listener) {
     const report = (state: NetworkState): void => listener(state.isInternetReachable !== false);
-    getNetworkStateAsync().then(report, () => undefined);
-    const subscription = addNetworkStateListener(report);
+    // The first reading can take seconds, and must not undo a change heard meanwhile.
+    let changed = false;
+    getNetworkStateAsync().then(
+      (state) => {
+        if (!changed) report(state);
+      },
+      () => undefined,
+    );
+    const subscription = addNetworkStateListener((state) => {
+      changed = true;
+      report(state);
+    });
     return () => subscription.remove();
   },
 };

@@ -21,6 +21,7 @@ export const phoneServices: Services = {
   location: phoneLocation,
   network: phoneNetwork,
   notifications: phoneNotifications,
+  photoSource: (url) => url,
   sound: createPhoneSound(),
   speech: phoneSpeech,
   storage: AsyncStorage,

@@ -17,6 +17,8 @@ export interface Services {
   location: Location;
   network: Network;
   notifications: Notifications;
+  /** What to show for the address of a seller's photo: that address, or a bundled picture. */
+  photoSource: (url: string) => string | number;
   sound: Sound;
   speech: Speech;
   storage: Storage;

@@ -1,5 +1,75 @@
-import type { Walk } from '../visitor';
+import { GUIDES } from '@/src/guides/guides';
+import type { Visitor, Walk } from '../visitor';
 
-export const shopWalk: Walk = async ({ open }) => {
+/** Starts the app again on the shop, with what it has stored and another network. */
+async function reopenShop({ page, tap, t }: Visitor, network: string): Promise<void> {
+  const url = new URL(page.url());
+  url.searchParams.set('network', network);
+  await page.goto(url.href);
+  await tap(t('shop.title'), 'tab');
+}
+
+const browse: Walk = async ({ page, open, tap, shoot, t }) => {
   await open();
+  await tap(t('shop.title'), 'tab');
+  await page.getByRole('searchbox').waitFor();
+  await shoot('shop');
+  await page.getByRole('searchbox').fill('zzz');
+  await shoot('shop-no-match');
+  await tap(t('shop.dressing'), 'radio');
+  await page.getByRole('searchbox').fill('defibrillateur');
+  await shoot('shop-match-elsewhere');
+  await tap(t('shop.all'), 'radio');
+  await page.getByRole('button', { name: /Électrodes/ }).scrollIntoViewIfNeeded();
+  await shoot('shop-found');
+};
+
+const order: Walk = async ({ page, tap, shoot, t }) => {
+  await tap(/Cœur Serein/);
+  await shoot('product');
+  await page.getByText(/comptoir-secours/).scrollIntoViewIfNeeded();
+  await shoot('product-seller');
+  await tap(t('shop.order'));
+  await shoot('seller-page');
+  await tap('Un lien non sécurisé');
+  await page.getByRole('button', { name: 'Payer par carte' }).click();
+  await shoot('seller-bank');
+  await tap('Une panne');
+  await shoot('seller-failed');
+};
+
+const browseOffline: Walk = async (visitor) => {
+  const { page, tap, shoot } = visitor;
+  await page.route(/work-case\.webp/, (route) => route.abort());
+  await reopenShop(visitor, 'offline');
+  await shoot('shop-offline');
+  await page.getByRole('button', { name: /Mallette/ }).scrollIntoViewIfNeeded();
+  await shoot('shop-no-photo');
+  await tap(/Mallette/);
+  await shoot('product-offline');
+  await page.unrouteAll();
+};
+
+const haveNoCopy: Walk = async (visitor) => {
+  const { page, open, shoot, t } = visitor;
+  await open();
+  await reopenShop(visitor, 'offline');
+  await shoot('shop-offline-no-copy');
+  await reopenShop(visitor, 'slow');
+  await shoot('shop-loading');
+  await page.getByText(t('shop.unreachableTitle')).waitFor();
+  await shoot('shop-unreachable');
+};
+
+const readGuide: Walk = async ({ page, open, tap, shoot, t, localize }) => {
+  await open();
+  await tap(t('guides.title'), 'tab');
+  await tap(localize(GUIDES.defibrillator.title));
+  const name = t('shop.recommended', { product: t('shop.aed') });
+  await page.getByRole('button', { name }).scrollIntoViewIfNeeded();
+  await shoot('product-on-step');
+};
+
+export const shopWalk: Walk = async (visitor) => {
+  for (const part of [browse, order, browseOffline, haveNoCopy, readGuide]) await part(visitor);
 };

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip, spacing } from '@/components/ui';
+import { useI18n } from '@/src/i18n/I18nProvider';
+import { PRODUCT_CATEGORIES } from '@/src/shop/product';
+import type { CategoryFilter } from '@/src/shop/search';
+
+const FILTERS: CategoryFilter[] = ['all', ...PRODUCT_CATEGORIES];
+
+interface Props {
+  value: CategoryFilter;
+  onChange: (category: CategoryFilter) => void;
+}
+
+export function CategoryChips({ value, onChange }: Props): ReactElement {
+  const { t } = useI18n();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.edgeToEdge}
+    >
+      <View role="radiogroup" aria-label={t('shop.categories')} style={styles.chips}>
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            role="radio"
+            label={t(`shop.${filter}`)}
+            checked={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -spacing.lg },
+  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
