@@ -17,6 +17,11 @@ export function Browser({ url, onFail }: { url: string; onFail: () => void }): R
   const [progress, setProgress] = useState(0);
   const [refused, setRefused] = useState(false);
 
+  function showPage(next: WebPage): void {
+    if (next.url !== page.url) setRefused(false);
+    setPage(next);
+  }
+
   // Android's back button goes through the pages before it leaves the screen.
   useFocusEffect(
     useCallback(() => {
@@ -37,7 +42,7 @@ export function Browser({ url, onFail }: { url: string; onFail: () => void }): R
         <WebView
           ref={view}
           url={url}
-          onNavigate={setPage}
+          onNavigate={showPage}
           onProgress={setProgress}
           onRefuse={() => setRefused(true)}
           onFail={onFail}

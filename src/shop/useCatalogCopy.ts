@@ -20,6 +20,11 @@ interface CatalogState {
   refresh: () => Promise<unknown>;
 }
 
+/** Unlike `isError`, this holds during the next try, so the banner doesn't blink. */
+function lastFetchFailed(query: { errorUpdatedAt: number; dataUpdatedAt: number }): boolean {
+  return query.errorUpdatedAt > query.dataUpdatedAt;
+}
+
 /** Gives the stored copy at once, and fetches a new one behind it when it is a day old. */
 export function useCatalogCopy(): CatalogState {
   const { catalog, storage } = useServices();
@@ -35,7 +40,7 @@ export function useCatalogCopy(): CatalogState {
   });
 
   const due = !readingStorage && (copy === null || !isFresh(copy, now));
-  const { isFetching, errorUpdatedAt, dataUpdatedAt, refetch } = useQuery({
+  const fetching = useQuery({
     queryKey: FETCH_QUERY,
     queryFn: async ({ client }) => {
       const fetched = await fetchCopy(catalog, new Date());
@@ -44,15 +49,14 @@ export function useCatalogCopy(): CatalogState {
       return fetched.fetchedAt;
     },
     // Each time this turns true, a fetch that failed is tried again.
-    enabled: due && online && focused,
+    enabled: ({ state }) => online && focused && (due || lastFetchFailed(state)),
   });
 
-  // Unlike `isError`, this holds during the next try, so the banner doesn't blink.
-  const failure = errorUpdatedAt > dataUpdatedAt ? 'unreachable' : null;
+  const failure = lastFetchFailed(fetching) ? 'unreachable' : null;
   return {
     copy,
-    loading: readingStorage || isFetching,
+    loading: readingStorage || fetching.isFetching,
     problem: online ? failure : 'offline',
-    refresh: () => refetch({ cancelRefetch: false }),
+    refresh: () => fetching.refetch({ cancelRefetch: false }),
   };
 }

@@ -31,8 +31,8 @@ const order: Walk = async ({ page, tap, shoot, t }) => {
   await shoot('product-seller');
   await tap(t('shop.order'));
   await shoot('seller-page');
+  await tap('Payer par carte');
   await tap('Un lien non sécurisé');
-  await page.getByRole('button', { name: 'Payer par carte' }).click();
   await shoot('seller-bank');
   await tap('Une panne');
   await shoot('seller-failed');

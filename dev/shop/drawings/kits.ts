@@ -16,7 +16,6 @@ import {
   solid,
   STEEL,
   TEAL,
-  WHITE,
   YELLOW,
   type Drawing,
 } from './shapes';

@@ -38,7 +38,7 @@ export const shop = defineStrings({
     sellerText:
       'La vente, le paiement et la livraison relèvent du vendeur, sur %{host}. Le prix et la certification sont ceux qu’il déclare.',
     order: 'Commander',
-    orderOffline: 'Hors ligne : reconnectez-vous pour commander.',
+    orderOffline: 'Commande impossible hors ligne.',
 
     sellerSite: 'Site du vendeur',
     previousPage: 'Page précédente',
@@ -99,7 +99,7 @@ export const shop = defineStrings({
     sellerText:
       'The sale, payment and delivery are the seller’s, on %{host}. The price and any certification are as the seller states them.',
     order: 'Order',
-    orderOffline: 'Offline: reconnect to order.',
+    orderOffline: 'You can’t order while offline.',
 
     sellerSite: 'Seller’s site',
     previousPage: 'Previous page',
