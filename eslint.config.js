@@ -30,7 +30,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['dev/index.tsx', 'src/services/deferred.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   mayNotImport(['index.ts', 'app/**'], [...unshipped, 'functions']),
   mayNotImport(['components/**'], [...unshipped, 'functions', 'app']),
   mayNotImport(['src/**'], [...unshipped, 'functions', 'app', 'components']),

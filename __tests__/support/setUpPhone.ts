@@ -21,3 +21,9 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T14:30:00+01:00') });
   resetPhone();
 });
+
+// Views have no native handle in Jest, and the bottom sheet says so each time that it opens.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!String(message).includes('scrollable node handle')) warn(message, ...rest);
+};

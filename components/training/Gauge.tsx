@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, colors, radii, spacing, useAnnouncement } from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { GOOD_RATE, paceFor } from '@/src/trainer/rate';
-import { placeOnScale } from './rateScale';
-
-const percent = (share: number): `${number}%` => `${100 * share}%`;
+import { percent, placeOnScale } from './rateScale';
 
 export function Gauge({ rate }: { rate: number | null }): ReactElement {
   const { t } = useI18n();

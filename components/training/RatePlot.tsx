@@ -1,52 +1,69 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Polyline, Rect, Text } from 'react-native-svg';
-import { colors, fonts } from '@/components/ui';
+import { AppText, colors, radii, spacing } from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { GOOD_RATE, PRACTICE_MS, type Sample } from '@/src/trainer/rate';
-import { placeOnScale } from './rateScale';
+import { percent, placeOnScale } from './rateScale';
 
-const WIDTH = 320;
-const HEIGHT = 170;
-const PLOT = { x: 30, y: 4, width: 274, height: 144 };
 const SECONDS_MARKED = [0, 10, 20, 30];
-
-const xOf = (atMs: number): number => PLOT.x + (PLOT.width * atMs) / PRACTICE_MS;
-const yOf = (rate: number): number => PLOT.y + PLOT.height * (1 - placeOnScale(rate));
+const DOT = 5;
+const RATE_AXIS_WIDTH = 30;
 
 export function RatePlot({ samples }: { samples: Sample[] }): ReactElement {
   const { t } = useI18n();
-  const { min, max } = GOOD_RATE;
   return (
     <View accessible role="img" aria-label={t('trainer.plot', GOOD_RATE)} style={styles.plot}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Rect {...PLOT} rx={8} fill={colors.muted} />
-        <Rect {...PLOT} y={yOf(max)} height={yOf(min) - yOf(max)} fill={colors.goodBand} />
-        <Polyline
-          points={samples.map(({ atMs, rate }) => `${xOf(atMs)},${yOf(rate)}`).join(' ')}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-        <G fill={colors.textSecondary} fontFamily={fonts.semiBold} fontSize={12}>
-          {[min, max].map((rate) => (
-            <Text key={rate} x={PLOT.x - 5} y={yOf(rate) + 4} textAnchor="end">
-              {rate}
-            </Text>
-          ))}
-          {SECONDS_MARKED.map((seconds) => (
-            <Text
-              key={seconds}
-              x={xOf(seconds * 1000)}
-              y={HEIGHT - 4}
-              textAnchor="middle"
-            >{`${seconds} s`}</Text>
-          ))}
-        </G>
-      </Svg>
+      <View style={styles.area}>
+        <View style={styles.band} />
+        {[GOOD_RATE.min, GOOD_RATE.max].map((rate) => (
+          <AppText
+            key={rate}
+            variant="tab"
+            color="textSecondary"
+            style={[styles.rate, { bottom: percent(placeOnScale(rate)) }]}
+          >
+            {rate}
+          </AppText>
+        ))}
+        {samples.map(({ atMs, rate }) => (
+          <View
+            key={atMs}
+            style={[
+              styles.dot,
+              { left: percent(atMs / PRACTICE_MS), bottom: percent(placeOnScale(rate)) },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={styles.timeAxis}>
+        {SECONDS_MARKED.map((seconds) => (
+          <AppText key={seconds} variant="tab" color="textSecondary">
+            {t('trainer.seconds', { seconds })}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ plot: { aspectRatio: WIDTH / HEIGHT } });
+const styles = StyleSheet.create({
+  plot: { gap: spacing.xs, marginLeft: RATE_AXIS_WIDTH },
+  area: { height: 150, borderRadius: radii.xs, backgroundColor: colors.muted },
+  band: {
+    position: 'absolute',
+    width: '100%',
+    top: percent(1 - placeOnScale(GOOD_RATE.max)),
+    bottom: percent(placeOnScale(GOOD_RATE.min)),
+    backgroundColor: colors.goodBand,
+  },
+  rate: { position: 'absolute', left: -RATE_AXIS_WIDTH, marginBottom: -spacing.sm },
+  dot: {
+    position: 'absolute',
+    width: DOT,
+    height: DOT,
+    margin: -DOT / 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  timeAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -5,3 +5,5 @@ const FASTEST_SHOWN = 150;
 export function placeOnScale(rate: number): number {
   return Math.min(1, Math.max(0, (rate - SLOWEST_SHOWN) / (FASTEST_SHOWN - SLOWEST_SHOWN)));
 }
+
+export const percent = (share: number): `${number}%` => `${100 * share}%`;

@@ -1,22 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { environment } from '@/src/environment';
-import { createFirestoreCatalog } from './catalog';
+import { createDeferredCatalog, DeferredMapView, DeferredWebView } from './deferred';
 import { phoneLinks } from './links';
 import { phoneLocation } from './location';
-import { PhoneMapView } from './mapView';
 import { phoneNetwork } from './network';
 import { phoneNotifications } from './notifications';
 import type { Services } from './services';
 import { createPhoneSound } from './sound';
 import { phoneSpeech } from './speech';
-import { PhoneWebView } from './webView';
 
 // Google's map crashes an Android build that has no key.
 const canShowMap = Platform.OS === 'ios' || Boolean(environment.androidMapsKey);
 
 export const phoneServices: Services = {
-  catalog: createFirestoreCatalog({ firebase: environment.firebase }),
+  catalog: createDeferredCatalog({ firebase: environment.firebase }),
   links: phoneLinks,
   location: phoneLocation,
   network: phoneNetwork,
@@ -25,6 +23,6 @@ export const phoneServices: Services = {
   sound: createPhoneSound(),
   speech: phoneSpeech,
   storage: AsyncStorage,
-  MapView: canShowMap ? PhoneMapView : null,
-  WebView: PhoneWebView,
+  MapView: canShowMap ? DeferredMapView : null,
+  WebView: DeferredWebView,
 };
