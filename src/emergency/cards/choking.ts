@@ -6,7 +6,10 @@ const encourageCoughing: CardStep = {
     fr: 'La victime tousse ou parle : faites-la tousser.',
     en: 'Coughing or speaking: tell them to keep coughing.',
   },
-  detail: { fr: 'Pas de claques. Appelez et surveillez.', en: 'No blows. Call and keep watch.' },
+  detail: {
+    fr: 'Pas de claques, sauf si la toux devient inefficace. Appelez et surveillez.',
+    en: 'No blows, unless the cough stops working. Call and keep watch.',
+  },
 };
 
 const alternate: CardStep = {
@@ -52,8 +55,8 @@ export const chokingAdult: EmergencyCard = {
         en: 'Still blocked: give 1 to 5 abdominal thrusts.',
       },
       detail: {
-        fr: 'Poing juste au-dessus du nombril, tirez vers vous et vers le haut. Ventre impossible à entourer (grossesse, obésité) : poing sur la moitié basse du sternum, tirez droit.',
-        en: 'Fist just above the navel, pull in and up. If your arms cannot go round (pregnancy, obesity): fist on the lower half of the breastbone, pull straight back.',
+        fr: 'Par-derrière, poing juste au-dessus du nombril, tirez d’un coup sec vers vous et vers le haut. Ventre impossible à entourer (grossesse, obésité) : poing sur la moitié basse du sternum, tirez droit vers vous.',
+        en: 'From behind, fist just above the navel, pull sharply in and up. If your arms cannot go round (pregnancy, obesity): fist on the lower half of the breastbone, pull straight back.',
       },
     },
     alternate,
@@ -119,8 +122,8 @@ export const chokingBaby: EmergencyCard = {
         en: 'Cannot cry or cough: give 1 to 5 back blows.',
       },
       detail: {
-        fr: 'À plat ventre sur votre avant-bras, tête en bas, tenue par la mâchoire. Frappez entre les omoplates.',
-        en: 'Face down on your forearm, head low and held by the jaw. Strike between the shoulder blades.',
+        fr: 'À plat ventre sur votre avant-bras, tête plus basse que la poitrine, tenue par la mâchoire. Frappez entre les omoplates, du talon de la main.',
+        en: 'Face down on your forearm, head low and held by the jaw. Strike between the shoulder blades with the heel of your hand.',
       },
     },
     {
@@ -130,7 +133,7 @@ export const chokingBaby: EmergencyCard = {
         en: 'Still blocked: give 1 to 5 chest thrusts.',
       },
       detail: {
-        fr: 'Sur le dos, sur vos cuisses, tête en bas. Enfoncez la moitié basse du sternum, deux pouces superposés.',
+        fr: 'Sur le dos, sur vos cuisses, tête plus basse que le corps. Enfoncez profondément la moitié basse du sternum, deux pouces superposés.',
         en: 'Face up on your thighs, head low. Push deep on the lower half of the breastbone with two stacked thumbs.',
       },
     },

@@ -24,14 +24,14 @@ export const general: EmergencyCard = {
       },
       detail: {
         fr: 'Douleur dans la poitrine, visage déformé, bras faible, parole troublée, respiration difficile.',
-        en: 'Chest pain, drooping face, weak arm, odd speech, hard breathing.',
+        en: 'Chest pain, drooping face, weak arm, odd speech, trouble breathing.',
       },
     },
     {
       picture: 'fainting-rest',
       text: {
         fr: 'Allongez la victime, ou asseyez-la si elle respire mal.',
-        en: 'Rest them lying, or sitting if breathless.',
+        en: 'Lay them down, or sit them up if breathless.',
       },
       detail: {
         fr: 'Si elle est blessée, ne la déplacez pas.',
@@ -45,7 +45,7 @@ export const general: EmergencyCard = {
         en: 'Severe allergy: their adrenaline pen, in the outer thigh.',
       },
       detail: {
-        fr: 'Convulsions : rien dans la bouche, ne la retenez pas. Poison : ne faites ni vomir ni boire.',
+        fr: 'Convulsions : rien dans la bouche, ne bloquez pas ses mouvements. Poison : ne faites ni vomir ni boire.',
         en: 'Seizure: nothing in the mouth, no restraint. Poison: no vomiting, no drink.',
       },
     },

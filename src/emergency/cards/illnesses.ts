@@ -12,8 +12,8 @@ export const anaphylaxis: EmergencyCard = {
         en: 'Get their adrenaline pen straight away.',
       },
       detail: {
-        fr: 'Écartez ce qui cause la réaction. Retirez le ou les capuchons. Pas de stylo : appelez le 15.',
-        en: 'End contact with the trigger. Take off the cap or caps. No pen: call 15.',
+        fr: 'Écartez ce qui cause la réaction, puis retirez le ou les capuchons du stylo. Pas de stylo : appelez le 15.',
+        en: 'End contact with the trigger, then take off the pen’s cap or caps. No pen: call 15.',
       },
     },
     {
@@ -23,8 +23,8 @@ export const anaphylaxis: EmergencyCard = {
         en: 'Inject into the outer thigh, until it clicks.',
       },
       detail: {
-        fr: 'Maintenez le temps écrit sur le stylo ; dans le doute, 10 secondes.',
-        en: 'Hold it as long as the label says; if unsure, 10 seconds.',
+        fr: 'Côté aiguille contre la cuisse, sans y mettre les doigts. Maintenez le temps écrit sur le stylo ; dans le doute, 10 secondes.',
+        en: 'Needle end to the thigh, fingers away from it. Hold as long as the label says; if unsure, 10 seconds.',
       },
     },
     {
@@ -41,7 +41,10 @@ export const anaphylaxis: EmergencyCard = {
         fr: 'Gardez la victime allongée, ou assise si elle respire mal.',
         en: 'Keep them lying, or sitting if breathless.',
       },
-      detail: { fr: 'Ne la laissez ni se lever ni marcher.', en: 'Do not let them stand or walk.' },
+      detail: {
+        fr: 'Ne la laissez ni se lever ni marcher. Ni réponse ni respiration normale : massage cardiaque.',
+        en: 'Do not let them stand or walk. No response, no normal breathing: chest compressions.',
+      },
     },
     {
       picture: 'anaphylaxis-second-pen',
@@ -69,21 +72,21 @@ export const stroke: EmergencyCard = {
         en: 'Drooping face, weak arm or odd speech: call 15.',
       },
       detail: {
-        fr: 'Un seul signe suffit, même s’il a disparu.',
-        en: 'One sign is enough, even if it has gone.',
+        fr: 'De même pour une perte soudaine de la vue ou de l’équilibre, ou un mal de tête violent. Un seul signe suffit, même s’il a disparu.',
+        en: 'Also for sudden loss of sight or balance, or a violent headache. One sign is enough, even if it has gone.',
       },
     },
     {
       picture: 'stroke-lay-down',
       text: { fr: 'Allongez la victime.', en: 'Lay them down.' },
-      detail: { fr: 'Sur le côté si elle vomit.', en: 'On their side if they are sick.' },
+      detail: { fr: 'Sur le côté si elle vomit.', en: 'On their side if they vomit.' },
     },
     {
       picture: 'stroke-time',
       text: { fr: 'Notez l’heure du début des signes.', en: 'Note when the signs began.' },
       detail: {
-        fr: 'Surveillez ses réactions et sa respiration.',
-        en: 'Watch their response and breathing.',
+        fr: 'Surveillez ses réactions et sa respiration. Ni réponse ni respiration normale : massage cardiaque.',
+        en: 'Watch their response and breathing. No response, no normal breathing: chest compressions.',
       },
     },
     {
@@ -104,7 +107,7 @@ export const chestPain: EmergencyCard = {
   steps: [
     {
       picture: 'chest-pain-rest',
-      text: { fr: 'Faites cesser tout effort.', en: 'Stop all effort.' },
+      text: { fr: 'Faites cesser tout effort.', en: 'Have them stop all activity.' },
       detail: {
         fr: 'Victime allongée, ou assise si elle respire mal.',
         en: 'Have them lie down, or sit if breathless.',
@@ -118,13 +121,16 @@ export const chestPain: EmergencyCard = {
     {
       picture: 'chest-pain-defibrillator',
       text: { fr: 'Faites repérer un défibrillateur.', en: 'Have someone locate a defibrillator.' },
-      detail: { fr: 'Restez auprès de la victime.', en: 'Stay with them.' },
+      detail: {
+        fr: 'Restez auprès de la victime. Massage cardiaque seulement si elle ne répond plus et ne respire pas normalement.',
+        en: 'Stay with them. Chest compressions only if they stop responding and are not breathing normally.',
+      },
     },
     {
       picture: 'chest-pain-avoid',
       text: {
         fr: 'Pas d’aspirine, sauf si le médecin du 15 le demande.',
-        en: 'No aspirin, unless the doctor on 15 says so.',
+        en: 'No aspirin, unless the emergency doctor says so.',
       },
       detail: { fr: 'Ne la laissez ni marcher ni conduire.', en: 'Do not let them walk or drive.' },
     },
@@ -172,7 +178,10 @@ export const asthma: EmergencyCard = {
     {
       picture: 'asthma-avoid',
       text: { fr: 'Ne la forcez pas à s’allonger.', en: 'Do not make them lie down.' },
-      detail: { fr: 'Ne la laissez pas seule.', en: 'Do not leave them alone.' },
+      detail: {
+        fr: 'Ne la laissez pas seule. Ni réponse ni respiration normale : massage cardiaque.',
+        en: 'Do not leave them alone. No response, no normal breathing: chest compressions.',
+      },
     },
   ],
 };
@@ -212,12 +221,12 @@ export const seizure: EmergencyCard = {
     {
       picture: 'seizure-side',
       text: {
-        fr: 'Ne répond pas mais respire : sur le côté.',
-        en: 'Unresponsive but breathing: on their side.',
+        fr: 'Ne répond pas mais respire normalement : sur le côté.',
+        en: 'Unresponsive but breathing normally: on their side.',
       },
       detail: {
-        fr: 'Blessure dans la chute : sur le dos, menton levé.',
-        en: 'If injured in the fall: on their back, chin lifted.',
+        fr: 'Blessure dans la chute : sur le dos, menton levé. Sur le côté si elle vomit.',
+        en: 'If injured in the fall: on their back, chin lifted. Onto their side if they vomit.',
       },
     },
     {

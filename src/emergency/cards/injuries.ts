@@ -31,8 +31,8 @@ export const bleeding: EmergencyCard = {
         en: 'Arm or leg, and pressure fails or is impossible: tourniquet.',
       },
       detail: {
-        fr: '5 à 7 cm au-dessus de la plaie, jamais sur une articulation. Serrez jusqu’à l’arrêt du saignement.',
-        en: '5 to 7 cm above the wound, never on a joint. Tighten until the bleeding stops.',
+        fr: '5 à 7 cm au-dessus de la plaie, côté cœur, jamais sur une articulation. Serrez jusqu’à l’arrêt du saignement.',
+        en: '5 to 7 cm above the wound, on the heart side, never on a joint. Tighten until the bleeding stops.',
       },
     },
     {
@@ -44,7 +44,10 @@ export const bleeding: EmergencyCard = {
     {
       picture: 'bleeding-warm',
       text: { fr: 'Réchauffez la victime et surveillez-la.', en: 'Keep them warm and watch them.' },
-      detail: { fr: 'Rappelez si son état s’aggrave.', en: 'Call back if they get worse.' },
+      detail: {
+        fr: 'Rappelez si son état s’aggrave. Ni réponse ni respiration normale : massage cardiaque.',
+        en: 'Call back if they get worse. No response, no normal breathing: chest compressions.',
+      },
     },
   ],
 };
@@ -66,7 +69,7 @@ export const burn: EmergencyCard = {
       picture: 'burns-cool',
       text: {
         fr: 'Faites couler doucement de l’eau tempérée, tout de suite.',
-        en: 'Cool it now under gently running, temperate water.',
+        en: 'Cool it now under gently running water, cool to lukewarm.',
       },
       detail: {
         fr: 'Au moins 10 minutes, 20 dans l’idéal.',
@@ -89,8 +92,8 @@ export const burn: EmergencyCard = {
         en: 'If it is serious, call while cooling.',
       },
       detail: {
-        fr: 'Cloques plus grandes que la moitié de sa paume ; peau blanche ou noire ; visage, cou, main, articulation ou orifice ; tour d’un membre ; produit chimique ou électricité ; enfant ; le moindre doute.',
-        en: 'Blisters larger than half their palm; white or black skin; face, neck, hand, joint or body opening; all round a limb; chemical or electrical; a child; any doubt.',
+        fr: 'Cloques dépassant au total la moitié de sa paume ; peau blanche ou noire ; visage, cou, main, articulation ou orifice ; tour d’un membre ; produit chimique ou électricité ; enfant ; le moindre doute.',
+        en: 'Blisters totalling over half their palm; white or black skin; face, neck, hand, joint or body opening; all round a limb; chemical or electrical; a child; any doubt.',
       },
     },
     {
@@ -110,8 +113,8 @@ export const injury: EmergencyCard = {
       picture: 'fractures-keep-still',
       text: { fr: 'Ne déplacez pas la victime.', en: 'Do not move them.' },
       detail: {
-        fr: 'La partie blessée reste immobile. Mal au cou : dites-lui de ne pas bouger la tête.',
-        en: 'The injured part stays still. Neck pain: tell them not to move their head.',
+        fr: 'Arrêtez d’abord tout saignement abondant. La partie blessée reste immobile ; mal au cou : dites-lui de ne pas bouger la tête.',
+        en: 'Stop any heavy bleeding first. The injured part stays still; for neck pain, tell them not to move their head.',
       },
     },
     {
@@ -125,12 +128,12 @@ export const injury: EmergencyCard = {
     {
       picture: 'fractures-airway',
       text: {
-        fr: 'Ne répond pas mais respire : sur le dos, menton levé.',
-        en: 'Unresponsive but breathing: on their back, chin lifted.',
+        fr: 'Ne répond pas mais respire normalement : sur le dos, menton levé.',
+        en: 'Unresponsive but breathing normally: on their back, chin lifted.',
       },
       detail: {
-        fr: 'Sur le côté si elle vomit, tête, cou et tronc alignés.',
-        en: 'Onto their side if they vomit, with head, neck and trunk in line.',
+        fr: 'Sur le côté si elle vomit, tête, cou et tronc alignés. Sans respiration normale : massage cardiaque.',
+        en: 'Onto their side if they vomit, with head, neck and trunk in line. No normal breathing: chest compressions.',
       },
     },
     {
@@ -176,19 +179,19 @@ export const drowning: EmergencyCard = {
     {
       picture: 'drowning-side',
       text: {
-        fr: 'Ne répond pas mais respire : sur le côté.',
-        en: 'Unresponsive but breathing: on their side.',
+        fr: 'Ne répond pas mais respire normalement : sur le côté.',
+        en: 'Unresponsive but breathing normally: on their side.',
       },
       detail: {
-        fr: 'Blessure, comme après un plongeon : sur le dos, menton levé.',
-        en: 'If injured, as after a dive: on their back, chin lifted.',
+        fr: 'Blessure, comme après un plongeon : sur le dos, menton levé. Sur le côté si elle vomit.',
+        en: 'If injured, as after a dive: on their back, chin lifted. Onto their side if they vomit.',
       },
     },
     {
       picture: 'drowning-warm',
       text: {
-        fr: 'Elle répond : séchez-la sans frotter, couvrez-la.',
-        en: 'Responding: pat them dry and cover them.',
+        fr: 'Elle répond : ôtez ses vêtements mouillés, séchez-la sans frotter, couvrez-la.',
+        en: 'Responding: take off wet clothes, pat them dry and cover them.',
       },
       detail: {
         fr: 'Demandez un avis médical, même si tout semble aller bien.',
@@ -207,7 +210,7 @@ export const poisoning: EmergencyCard = {
       picture: 'alert-poison',
       text: {
         fr: 'Produit avalé : appelez le centre antipoison sans attendre.',
-        en: 'Something swallowed: call the poison centre at once.',
+        en: 'Poison swallowed: call the poison centre at once.',
       },
       detail: {
         fr: 'Même sans symptôme. Ne répond pas ou ne respire pas : le 15.',
@@ -217,18 +220,24 @@ export const poisoning: EmergencyCard = {
     },
     {
       picture: 'emergency-poison-avoid',
-      text: { fr: 'Ne faites ni vomir ni boire.', en: 'Do not make them vomit or drink.' },
+      text: {
+        fr: 'Ne faites ni vomir ni boire.',
+        en: 'Do not make them vomit, and give no drink.',
+      },
       detail: { fr: 'Pas de lait non plus.', en: 'No milk either.' },
     },
     {
       picture: 'emergency-poison-packaging',
       text: { fr: 'Gardez l’emballage.', en: 'Keep the packaging.' },
-      detail: { fr: 'Restez auprès de la victime.', en: 'Stay with them.' },
+      detail: {
+        fr: 'Restez auprès de la victime. Ni réponse ni respiration normale : massage cardiaque.',
+        en: 'Stay with them. No response, no normal breathing: chest compressions.',
+      },
     },
     {
       picture: 'protect-gas',
       text: {
-        fr: 'Plusieurs personnes ont mal à la tête et vomissent : tous dehors.',
+        fr: 'Dans un local, plusieurs personnes ont mal à la tête et vomissent : tous dehors.',
         en: 'Several people indoors with headache and vomiting: everyone out.',
       },
       detail: {

@@ -24,8 +24,8 @@ const notBreathing: CardStep = {
 const onSide: CardStep = {
   picture: 'unconscious-settle',
   text: {
-    fr: 'Respire, cause connue, sans blessure : sur le côté.',
-    en: 'Breathing, known cause, no injury: on their side.',
+    fr: 'Respire normalement, cause connue, sans blessure : sur le côté.',
+    en: 'Breathing normally, known cause, no injury: on their side.',
   },
   detail: { fr: 'Ouvrez sa bouche.', en: 'Open their mouth.' },
 };
@@ -33,8 +33,8 @@ const onSide: CardStep = {
 const onBack: CardStep = {
   picture: 'unconscious-on-back',
   text: {
-    fr: 'Respire, blessure ou cause inconnue : sur le dos.',
-    en: 'Breathing, injury or unknown cause: on their back.',
+    fr: 'Respire normalement, blessure ou cause inconnue : sur le dos.',
+    en: 'Breathing normally, injury or unknown cause: on their back.',
   },
   detail: {
     fr: 'Maintenez son menton levé. Sur le côté en cas de vomissement.',

@@ -74,8 +74,8 @@ export const bleeding: Guide = {
         en: 'Call 15, 18 or 112 without releasing the pressure.',
       },
       detail: {
-        fr: 'Mettez le haut-parleur ou demandez à un témoin d’appeler.',
-        en: 'Put your phone on speaker or have a bystander call.',
+        fr: 'Mettez le haut-parleur ou demandez à un témoin d’appeler. Si une personne vomit ou crache du sang, appelez aussi et laissez-la choisir sa position.',
+        en: 'Put your phone on speaker or have a bystander call. If someone vomits or coughs up blood, call too and let them choose their position.',
       },
       imageAsset: 'bleeding-call',
       imageDescription: {
@@ -89,8 +89,8 @@ export const bleeding: Guide = {
         en: 'On an arm or leg, use a tourniquet if pressure fails or is impossible.',
       },
       detail: {
-        fr: 'Placez-le 5 à 7 cm au-dessus de la plaie, jamais sur une articulation, et serrez jusqu’à l’arrêt du saignement. Notez l’heure et ne le desserrez pas.',
-        en: 'Put it 5 to 7 cm above the wound, never on a joint, and tighten until the bleeding stops. Note the time and do not loosen it.',
+        fr: 'Placez-le 5 à 7 cm au-dessus de la plaie, côté cœur, jamais sur une articulation, et serrez jusqu’à l’arrêt du saignement. Notez l’heure et ne le desserrez pas.',
+        en: 'Put it 5 to 7 cm above the wound, on the heart side, never on a joint, and tighten until the bleeding stops. Note the time and do not loosen it.',
       },
       imageAsset: 'bleeding-tourniquet',
       imageDescription: {
@@ -106,7 +106,7 @@ export const bleeding: Guide = {
         en: 'If pressure has worked and you need your hands, apply a pressure dressing.',
       },
       detail: {
-        fr: 'Seulement si la victime ne peut pas appuyer ; jamais sur le cou, la tête, le thorax ou le ventre. Serrez un linge sur la plaie avec une bande large ; si le sang traverse, appuyez dessus.',
+        fr: 'Seulement si la victime ne peut pas appuyer ; jamais sur le cou, la tête, le thorax ou le ventre. Serrez un linge sur toute la plaie avec une bande large ; si le sang traverse, appuyez dessus.',
         en: 'Only if the casualty can’t press, and never on the neck, head, chest or belly. Tie a pad firmly over the whole wound with a wide band; if blood comes through, press on top.',
       },
       imageAsset: 'bleeding-dressing',
@@ -255,7 +255,7 @@ export const bleeding: Guide = {
       },
       choices: [
         { fr: 'Allongée et bien couverte', en: 'Lying down and kept warm' },
-        { fr: 'Allongée et gardée au frais', en: 'Lying down and left uncovered' },
+        { fr: 'Allongée et gardée au frais', en: 'Lying down and kept quite cool' },
         { fr: 'Debout, en marchant', en: 'Up and walking about' },
       ],
       correctIndex: 0,
@@ -272,7 +272,7 @@ export const bleeding: Guide = {
       },
       choices: [
         {
-          fr: 'Assis, tête en arrière, bouche ouverte',
+          fr: 'Assis, tête en arrière, deux narines pincées',
           en: 'Sitting, head back, nostrils pinched',
         },
         { fr: 'Allongé, du coton dans les narines', en: 'Lying down, cotton wool in the nose' },

@@ -53,8 +53,8 @@ export const burns: Guide = {
         en: 'Cool the burn at once under running water for at least 10 minutes.',
       },
       detail: {
-        fr: 'Laissez l’eau couler doucement, idéalement 20 minutes. Électricité : aucun contact tant que le courant n’est pas coupé ; produit chimique : protégez-vous.',
-        en: 'Use a gentle flow of cool to lukewarm water, ideally for 20 minutes. With electricity, no contact until the power is off; with chemicals, protect yourself.',
+        fr: 'Électricité : ne touchez pas la victime avant que le courant soit coupé ; produit chimique : protégez-vous. Laissez l’eau couler doucement, idéalement 20 minutes.',
+        en: 'With electricity, don’t touch them until the power is off; with chemicals, protect yourself. Use a gentle flow of cool to lukewarm water, ideally for 20 minutes.',
       },
       imageAsset: 'burns-cool',
       imageDescription: {
@@ -98,7 +98,7 @@ export const burns: Guide = {
         en: 'If it is serious, or you are unsure, call 15 while still cooling.',
       },
       detail: {
-        fr: 'Électricité, produit chimique, fumée inhalée : appelez toujours. Arrosez le temps indiqué, puis allongez la personne (assise si elle respire mal), au chaud, brûlure visible.',
+        fr: 'Électricité, produit chimique, fumée inhalée : appelez toujours. Arrosez le temps indiqué par les secours, puis allongez la personne (assise si elle respire mal), au chaud, brûlure visible.',
         en: 'Always call for electricity, chemicals or inhaled smoke. Cool for as long as told, then keep them lying (sitting if breathless) and warm, with the burn visible.',
       },
       imageAsset: 'burns-call',
@@ -113,8 +113,8 @@ export const burns: Guide = {
         en: 'Chemical splash: protect yourself, rinse their whole body with plenty of water, and call.',
       },
       detail: {
-        fr: 'Ôtez les vêtements imbibés sous l’eau ; rincez un œil atteint sans mouiller l’autre. Produit avalé : ne faites ni vomir ni boire.',
-        en: 'Remove soaked clothes under the water; rinse an affected eye away from the other one. If it was swallowed, give no drink and don’t make them vomit.',
+        fr: 'Ôtez les vêtements imbibés sous l’eau ; rincez un œil atteint, lentille ôtée, sans mouiller l’autre. Produit avalé : ne faites ni vomir ni boire.',
+        en: 'Remove soaked clothes under the water; rinse an affected eye, contact lens out, keeping the other eye dry. If it was swallowed, give no drink and don’t make them vomit.',
       },
       imageAsset: 'burns-chemical',
       imageDescription: {
@@ -129,8 +129,8 @@ export const burns: Guide = {
         en: 'Minor burn: once cooling has stopped the pain, cover with a sterile dressing.',
       },
       detail: {
-        fr: 'Un film alimentaire convient aussi. Consultez pour un enfant, si le vaccin contre le tétanos n’est pas à jour, ou si fièvre, pus ou gonflement apparaissent.',
-        en: 'Cling film works too. See a doctor for a child, if their tetanus jab is out of date, or if fever, oozing or swelling follows.',
+        fr: 'Un film alimentaire convient aussi. Consultez toujours pour un enfant ; pour un adulte, si le vaccin contre le tétanos n’est pas à jour ou si fièvre, pus ou gonflement apparaissent.',
+        en: 'Cling film works too. A child always needs a doctor; so does an adult if their tetanus jab is out of date or if fever, oozing or swelling follows.',
       },
       imageAsset: 'burns-cover',
       imageDescription: {

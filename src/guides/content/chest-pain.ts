@@ -172,7 +172,7 @@ export const chestPain: Guide = {
       choices: [
         { fr: 'Si cela dure plus d’une heure', en: 'If it lasts over an hour' },
         { fr: 'Si cela gagne le bras gauche', en: 'If it reaches his left arm' },
-        { fr: 'Dès qu’il se plaint', en: 'As soon as he says so' },
+        { fr: 'Dès qu’il se plaint', en: 'As soon as it starts' },
       ],
       correctIndex: 2,
       explanation: {

@@ -107,8 +107,8 @@ export const chokingBaby: Guide = {
         en: 'Give 1 to 5 deep chest thrusts with two stacked thumbs.',
       },
       detail: {
-        fr: 'Entourez le thorax de vos mains, pouces sur la moitié basse du sternum. Enfoncez de plus d’un tiers de son épaisseur et relâchez bien à chaque fois.',
-        en: 'Put your hands around the chest, thumbs on the lower half of the breastbone. Push down more than a third of its depth, releasing fully each time.',
+        fr: 'Entourez le thorax de vos mains, pouces sur la moitié basse du sternum. Enfoncez de plus d’un tiers de l’épaisseur du thorax et relâchez bien à chaque fois.',
+        en: 'Put your hands around the chest, thumbs on the lower half of the breastbone. Push down more than a third of the chest’s depth, releasing fully each time.',
       },
       imageAsset: 'choking-baby-chest-thrusts',
       imageDescription: {

@@ -48,8 +48,8 @@ export const choking: Guide = {
         en: 'Ask the person if they are choking and tell them to cough.',
       },
       detail: {
-        fr: 'Si elle parle ou tousse bien, encouragez sa toux, appelez le 15 et surveillez-la. Ni voix, ni toux, ni bruit : agissez tout de suite.',
-        en: 'If they can speak or cough well, keep them coughing, call 15 and watch. No voice, no cough, no sound: act at once.',
+        fr: 'Si elle parle ou tousse bien, encouragez sa toux, appelez le 15 et surveillez-la. Aucun son, ou toux devenue inefficace : agissez tout de suite.',
+        en: 'If they can speak or cough well, keep them coughing, call 15 and watch. No sound, or a cough that stops working: act at once.',
       },
       imageAsset: 'choking-recognise',
       imageDescription: {
@@ -75,8 +75,8 @@ export const choking: Guide = {
     },
     {
       text: {
-        fr: 'Si cela ne suffit pas, faites 1 à 5 compressions abdominales.',
-        en: 'If that doesn’t work, give 1 to 5 abdominal thrusts.',
+        fr: 'Si cela échoue, faites 1 à 5 compressions abdominales, jamais sur un bébé.',
+        en: 'If that fails, give 1 to 5 abdominal thrusts, never to a baby.',
       },
       detail: {
         fr: 'Derrière elle (à genoux pour un enfant), penchez-la et placez un poing juste au-dessus du nombril, l’autre main dessus. Tirez d’un coup sec vers vous et vers le haut, puis relâchez.',
@@ -94,8 +94,8 @@ export const choking: Guide = {
         en: 'If you can’t reach round the belly (pregnancy, obesity), give chest thrusts instead.',
       },
       detail: {
-        fr: 'Par-derrière, placez le poing sur la moitié basse du sternum, pas sur sa pointe. Tirez droit vers vous, 1 à 5 fois.',
-        en: 'From behind, put your fist on the lower half of the breastbone, not on its tip. Pull straight back, 1 to 5 times.',
+        fr: 'Par-derrière, placez le poing sur la moitié basse du sternum, pas sur sa pointe, et tirez droit vers vous, 1 à 5 fois. Personne couchée, difficile à déplacer : appuyez comme pour un massage cardiaque.',
+        en: 'From behind, put your fist on the lower half of the breastbone, not on its tip, and pull straight back, 1 to 5 times. If they are lying and hard to move, press as for chest compressions.',
       },
       imageAsset: 'choking-chest-thrusts',
       imageDescription: {

@@ -43,8 +43,8 @@ export const cprAdult: Guide = {
         en: 'Check for a response: speak to them and gently shake their shoulders.',
       },
       detail: {
-        fr: 'Demandez-lui de vous serrer la main. Si elle ne réagit pas, criez à l’aide.',
-        en: 'Ask them to squeeze your hand. If nothing happens, shout for help.',
+        fr: 'Demandez-lui de vous serrer la main ; sans réaction, criez à l’aide. Un arrêt cardiaque peut débuter par de brèves convulsions : vérifiez dès leur fin.',
+        en: 'Ask them to squeeze your hand; if nothing happens, shout for help. Cardiac arrest can begin with brief jerks: check as soon as they end.',
       },
       imageAsset: 'cpr-adult-response',
       imageDescription: {
@@ -120,8 +120,8 @@ export const cprAdult: Guide = {
         en: 'Give 2 breaths, mouth to mouth: head tilted, chin lifted, nose pinched.',
       },
       detail: {
-        fr: 'Soufflez environ 1 seconde, juste assez pour soulever la poitrine : 5 secondes au plus pour les deux. Si vous ne pouvez pas, massez sans arrêt.',
-        en: 'Blow for about 1 second, just until the chest starts to rise: 5 seconds at most for both. If you can’t give breaths, push without stopping.',
+        fr: 'Soufflez environ 1 seconde, juste assez pour soulever la poitrine : 5 secondes au plus pour les deux. Si elle ne monte pas, replacez la tête et ôtez tout objet visible dans la bouche ; si vous ne pouvez pas souffler, massez sans arrêt.',
+        en: 'Blow for about 1 second, just until the chest starts to rise: 5 seconds at most for both. If it doesn’t rise, reposition the head and remove any object you see in the mouth; if you can’t give breaths, push without stopping.',
       },
       imageAsset: 'cpr-adult-breaths',
       imageDescription: {

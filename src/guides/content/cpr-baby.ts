@@ -110,8 +110,8 @@ export const cprBaby: Guide = {
         en: 'Give 2 breaths, with your mouth over their mouth and nose.',
       },
       detail: {
-        fr: 'Soufflez environ 1 seconde, juste assez pour soulever la poitrine : 5 secondes au plus pour les deux. Si c’est impossible, massez sans arrêt.',
-        en: 'Blow for about 1 second, just until the chest starts to rise: 5 seconds at most for both. If you can’t give breaths, push without stopping.',
+        fr: 'Soufflez environ 1 seconde, juste assez pour soulever la poitrine : 5 secondes au plus pour les deux. Si elle ne monte pas, replacez la tête et ôtez tout objet visible dans la bouche ; si vous ne pouvez pas souffler, massez sans arrêt.',
+        en: 'Blow for about 1 second, just until the chest starts to rise: 5 seconds at most for both. If it doesn’t rise, reposition the head and remove any object you see in the mouth; if you can’t give breaths, push without stopping.',
       },
       imageAsset: 'cpr-baby-breaths',
       imageDescription: {

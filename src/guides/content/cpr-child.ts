@@ -96,8 +96,8 @@ export const cprChild: Guide = {
         en: 'Give 15 compressions mid-chest, with the heel of one hand.',
       },
       detail: {
-        fr: 'Bras tendu, enfoncez la moitié basse du sternum d’environ 5 cm (un tiers du thorax), 100 à 120 fois par minute. S’il est grand ou si la force manque, mettez deux mains.',
-        en: 'Arm straight, push the lower half of the breastbone down about 5 cm (a third of the chest), 100 to 120 times a minute. Use both hands if the child is big or you are small.',
+        fr: 'Bras tendu, enfoncez la moitié basse du sternum d’environ 5 cm (un tiers du thorax) et laissez remonter, 100 à 120 fois par minute. S’il est grand ou si la force manque, mettez deux mains.',
+        en: 'Arm straight, push the lower half of the breastbone down about 5 cm (a third of the chest) and let it rise, 100 to 120 times a minute. Use both hands if the child is big or you are small.',
       },
       imageAsset: 'cpr-child-compress',
       imageDescription: {
@@ -128,8 +128,8 @@ export const cprChild: Guide = {
         en: 'Keep giving 15 compressions and 2 breaths until the emergency crew takes over.',
       },
       detail: {
-        fr: 'Dès que le défibrillateur arrive, allumez-le et suivez sa voix. Il s’utilise aussi chez l’enfant.',
-        en: 'As soon as the defibrillator arrives, switch it on and follow its voice. It is for children too.',
+        fr: 'Si souffler ne soulève pas la poitrine, replacez la tête et ôtez tout objet visible dans la bouche. Dès que le défibrillateur arrive, allumez-le et suivez sa voix.',
+        en: 'If breaths don’t raise the chest, reposition the head and remove any object you see in the mouth. As soon as the defibrillator arrives, switch it on and follow its voice.',
       },
       imageAsset: 'cpr-child-continue',
       imageDescription: {
@@ -141,8 +141,8 @@ export const cprChild: Guide = {
     },
     {
       text: {
-        fr: 'N’appuyez pas du bout des doigts par peur de lui faire mal.',
-        en: 'Do not press lightly with your fingertips for fear of hurting them.',
+        fr: 'N’ayez pas peur d’appuyer fort : le bout des doigts ne suffit pas.',
+        en: 'Do not be afraid to push hard: fingertips are not enough.',
       },
       detail: {
         fr: 'N’arrêtez pas pour des râles. Si l’enfant respire normalement, bouge ou ouvre les yeux, arrêtez, surveillez et reprenez au besoin.',
@@ -279,7 +279,7 @@ export const cprChild: Guide = {
       choices: [
         { fr: 'Je poursuis la réanimation', en: 'Carry on resuscitating' },
         { fr: 'Je le tourne sur le côté', en: 'Roll them onto their side' },
-        { fr: 'Je m’arrête pour le laisser respirer', en: 'Stop and watch them' },
+        { fr: 'Je m’arrête pour le laisser respirer', en: 'Stop to let them breathe' },
       ],
       correctIndex: 0,
       explanation: {

@@ -88,7 +88,7 @@ export const defibrillator: Guide = {
         en: 'For a child or baby, use child pads or child mode.',
       },
       detail: {
-        fr: 'Placez les électrodes comme sur leur dessin. À défaut, collez celles pour adulte : une au milieu de la poitrine, l’autre au milieu du dos.',
+        fr: 'Placez les électrodes comme sur leur dessin. Sans électrodes ni mode enfant, collez celles pour adulte : une au milieu de la poitrine, l’autre au milieu du dos.',
         en: 'Place the pads as their pictures show. If you have neither, use adult pads: one in the middle of the chest, one in the middle of the back.',
       },
       imageAsset: 'defibrillator-pads-child',
@@ -167,7 +167,7 @@ export const defibrillator: Guide = {
       },
       choices: [
         { fr: 'J’attends un médecin pour l’allumer', en: 'Wait for a doctor to switch it on' },
-        { fr: 'Je l’allume et je suis sa voix', en: 'Switch it on and do as it says' },
+        { fr: 'Je l’allume et j’obéis à sa voix', en: 'Switch it on and do as it says' },
         {
           fr: 'Je m’en passe, pour éviter un choc inutile',
           en: 'Leave it, to avoid a needless shock',

@@ -68,8 +68,8 @@ export const fainting: Guide = {
         en: 'Look for warning signs: even a brief one means calling 15.',
       },
       detail: {
-        fr: 'Douleur dans la poitrine, visage déformé, bras faible, mal à parler ou à respirer. Ou encore sueurs abondantes, grande pâleur, fort mal de ventre, fièvre.',
-        en: 'Chest pain, a drooping face, a weak arm, trouble speaking or breathing. Also heavy sweating, very pale skin, severe belly pain or fever.',
+        fr: 'Douleur dans la poitrine, visage déformé, bras faible, difficulté à parler ou à respirer. Ou encore mal de tête violent, perte de la vue ou de l’équilibre, sueurs abondantes, grande pâleur, fort mal de ventre, fièvre.',
+        en: 'Chest pain, a drooping face, a weak arm, trouble speaking or breathing. Also a violent headache, loss of sight or balance, heavy sweating, very pale skin, severe belly pain or fever.',
       },
       imageAsset: 'fainting-signs',
       imageDescription: {

@@ -118,8 +118,8 @@ export const fractures: Guide = {
         en: 'Keep watching them: serious signs can appear hours after a blow.',
       },
       detail: {
-        fr: 'Méfiez-vous d’un coup à la tête, à la poitrine ou au ventre. Vomissement, somnolence, agitation, mal de ventre ou mal de tête qui dure : appelez le 15.',
-        en: 'Be wary of any blow to the head, chest or belly. Call 15 for vomiting, drowsiness, agitation, belly pain or a lasting headache.',
+        fr: 'Méfiez-vous d’un coup à la tête, à la poitrine ou au ventre. Perte de connaissance, vomissement, somnolence, agitation, mal de ventre ou mal de tête qui dure : appelez le 15.',
+        en: 'Be wary of any blow to the head, chest or belly. Call 15 for a blackout, vomiting, drowsiness, agitation, belly pain or a lasting headache.',
       },
       imageAsset: 'fractures-watch',
       imageDescription: {

@@ -3,7 +3,7 @@ import type { Guide } from '@/src/guides/guide';
 export const heatCold: Guide = {
   id: 'heat-cold',
   category: 'environment',
-  title: { fr: 'Coup de chaud, hypothermie', en: 'Heatstroke and hypothermia' },
+  title: { fr: 'Coup de chaleur, hypothermie', en: 'Heatstroke and hypothermia' },
   summary: {
     fr: 'Refroidir vite, réchauffer en douceur',
     en: 'Cool them fast, or warm them gently',

@@ -67,7 +67,7 @@ export const protect: Guide = {
       },
       detail: {
         fr: 'Coupez le courant avant de toucher une personne électrisée. Si le danger demeure, comme un câble tombé, délimitez une large zone et empêchez quiconque d’approcher.',
-        en: 'Switch the power off before touching anyone who has had a shock. If the danger remains, as with a fallen cable, cordon off a wide area and keep everyone out.',
+        en: 'Switch the power off before touching anyone who has had an electric shock. If the danger remains, as with a fallen cable, cordon off a wide area and keep everyone out.',
       },
       imageAsset: 'protect-remove-danger',
       imageDescription: {
@@ -81,8 +81,8 @@ export const protect: Guide = {
         en: 'On the road, put your hazard lights on and park past the crash.',
       },
       detail: {
-        fr: 'Enfilez le gilet avant de sortir et signalez l’accident à 150 ou 200 m dans les deux sens (sans triangle sur autoroute ou voie rapide). Véhicules accidentés : contact coupé, frein serré.',
-        en: 'Put a hi-vis vest on before getting out and warn traffic 150 to 200 m away both ways (no triangle on a motorway or expressway). Crashed vehicles: ignition off, handbrake on.',
+        fr: 'Enfilez le gilet avant de sortir et signalez l’accident à 150 ou 200 m dans les deux sens (autoroute ou voie rapide : pas de triangle, restez derrière la glissière). Véhicules accidentés : contact coupé, frein serré.',
+        en: 'Put a hi-vis vest on before getting out and warn traffic 150 to 200 m away both ways (motorway or expressway: no triangle, stay behind the barrier). Crashed vehicles: ignition off, handbrake on.',
       },
       imageAsset: 'protect-road',
       imageDescription: {

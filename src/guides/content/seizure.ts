@@ -80,8 +80,8 @@ export const seizure: Guide = {
         en: 'As soon as the jerking stops, check their breathing for 10 seconds at most.',
       },
       detail: {
-        fr: 'Basculez sa tête en arrière (bébé : dans l’axe) et levez son menton. Sans réponse ni respiration normale, faites appeler et commencez le massage cardiaque.',
-        en: 'Tilt the head back (keep a baby’s level) and lift the chin. With no response and no normal breathing, have someone call and start chest compressions.',
+        fr: 'Ôtez le vêtement plié, basculez sa tête en arrière (bébé : dans l’axe) et levez son menton. Sans réponse ni respiration normale, appelez ou faites appeler, et commencez le massage cardiaque.',
+        en: 'Take the padding away, tilt the head back (keep a baby’s level) and lift the chin. With no response and no normal breathing, call or have someone call, and start chest compressions.',
       },
       imageAsset: 'seizure-breathing',
       imageDescription: {
@@ -108,8 +108,8 @@ export const seizure: Guide = {
     },
     {
       text: {
-        fr: 'Appelez le 15, sans attendre la fin si la crise dépasse 5 minutes.',
-        en: 'Call 15, without waiting for the end if the seizure lasts over 5 minutes.',
+        fr: 'Appelez toujours le 15 ; si la crise dépasse 5 minutes, n’attendez pas sa fin.',
+        en: 'Always call 15; past 5 minutes, don’t wait for the seizure to end.',
       },
       detail: {
         fr: 'C’est indispensable pour une première crise, une crise qui recommence ou l’absence de réveil. De même en cas de blessure, de grossesse ou de crise dans l’eau.',

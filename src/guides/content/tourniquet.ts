@@ -43,12 +43,12 @@ export const tourniquet: Guide = {
   steps: [
     {
       text: {
-        fr: 'Posez un garrot si appuyer sur le saignement est inefficace ou impossible.',
-        en: 'Use a tourniquet if pressing on the bleeding fails or is impossible.',
+        fr: 'Bras ou jambe seulement : posez un garrot si appuyer est inefficace ou impossible.',
+        en: 'Arm or leg only: use a tourniquet if pressure fails or is impossible.',
       },
       detail: {
-        fr: 'Bras ou jambe seulement : par exemple, objet planté, plaie inaccessible ou nombreuses victimes. Préférez un garrot du commerce et suivez sa notice.',
-        en: 'Arms and legs only: for example, an embedded object, a wound out of reach or many casualties. A manufactured tourniquet is best: follow its instructions.',
+        fr: 'Appuyer sur un membre peut être impossible : objet planté, plaie inaccessible ou nombreuses victimes. Préférez un garrot du commerce et suivez sa notice.',
+        en: 'Pressure on a limb can be impossible: an embedded object, a wound out of reach or many casualties. A manufactured tourniquet is best: follow its instructions.',
       },
       imageAsset: 'tourniquet-when',
       imageDescription: {
@@ -79,7 +79,7 @@ export const tourniquet: Guide = {
         en: 'Wrap it round twice, knot it, then tie a rod on top.',
       },
       detail: {
-        fr: 'Fixez ce bâton rigide, de 10 à 20 cm, par deux autres nœuds. Sans bâton : passez le tissu plié en deux sous le membre, glissez un bout dans la boucle, tirez à fond, faites un double nœud.',
+        fr: 'Fixez ce bâton rigide, de 10 à 20 cm, par deux autres nœuds. Sans bâton : passez le tissu plié en deux sous le membre, glissez un bout dans la boucle, tirez à fond sur les deux bouts, faites un double nœud.',
         en: 'Fix the rigid rod, 10 to 20 cm long, with two more knots. No rod: fold the band in two, pass it under the limb, thread one end through the loop, pull both ends hard and double-knot.',
       },
       imageAsset: 'tourniquet-knot',

@@ -61,8 +61,8 @@ export const unconscious: Guide = {
         en: 'With them on their back, check their breathing for 10 seconds at most.',
       },
       detail: {
-        fr: 'Basculez sa tête en arrière (bébé : gardez-la dans l’axe) et levez son menton. Pas de respiration, ou seulement des râles : commencez le massage cardiaque.',
-        en: 'Tilt the head back (for a baby, keep it in line) and lift the chin. No breathing, or only gasps: start chest compressions.',
+        fr: 'Basculez sa tête en arrière (bébé : gardez-la dans l’axe) et levez son menton. Pas de respiration, ou seulement des râles : appelez les secours et commencez le massage cardiaque.',
+        en: 'Tilt the head back (for a baby, keep it in line) and lift the chin. No breathing, or only gasps: call 15, 18 or 112 and start chest compressions.',
       },
       imageAsset: 'unconscious-breathing',
       imageDescription: {
@@ -133,7 +133,7 @@ export const unconscious: Guide = {
     },
     {
       text: {
-        fr: 'Pliez sa jambe du dessus à angle droit, puis ouvrez sa bouche.',
+        fr: 'Pliez hanche et genou du dessus à angle droit, puis ouvrez sa bouche.',
         en: 'Bend their top hip and knee to right angles, then open their mouth.',
       },
       detail: {

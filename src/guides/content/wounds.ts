@@ -106,8 +106,8 @@ export const wounds: Guide = {
         en: 'Call 15 or 112 for any serious wound, then keep watch.',
       },
       detail: {
-        fr: 'Doigt ou membre sectionné : emballez-le dans un linge propre humide, puis un sac étanche. Mettez ce sac dans de l’eau glacée, sans contact direct entre la chair et la glace.',
-        en: 'Wrap any severed part in a clean, damp cloth and seal it in a watertight bag. Put the bag in iced water; the part itself must never touch ice.',
+        fr: 'Doigt ou membre sectionné : pansement compressif sur la plaie, même sans saignement. Mettez la partie coupée dans un linge propre humide, puis un sac étanche plongé dans l’eau glacée, jamais à même la glace.',
+        en: 'Severed finger or limb: put a pressure dressing on the stump, even if it isn’t bleeding. Put the part in a clean, damp cloth, then a watertight bag in iced water, never directly on ice.',
       },
       imageAsset: 'wounds-call',
       imageDescription: {
@@ -121,8 +121,8 @@ export const wounds: Guide = {
         en: 'Bite: rinse with water and call, as for any serious wound.',
       },
       detail: {
-        fr: 'Serpent : allongez la personne au calme, membre immobile, bagues retirées. Rincez sans frotter et couvrez.',
-        en: 'For a snake bite, keep them lying and calm, limb still and rings off. Rinse without rubbing, then cover.',
+        fr: 'Serpent : allongez la personne au calme, membre immobile, bagues retirées. Rincez sans frotter et couvrez, sans garrot ni incision.',
+        en: 'For a snake bite, keep them lying and calm, limb still and rings off. Rinse without rubbing, then cover: no tourniquet, no cutting.',
       },
       imageAsset: 'wounds-bite',
       imageDescription: {
@@ -152,8 +152,8 @@ export const wounds: Guide = {
         en: 'Remove a sting quickly without squeezing it, or a tick with a tick remover.',
       },
       detail: {
-        fr: 'Piqûre dans la bouche ou la gorge, ou allergie connue : appelez aussitôt le 15. Après un dard, ôtez les bagues et refroidissez ; après une tique, consultez si la peau rougit.',
-        en: 'Call 15 at once for a sting in the mouth or throat, or a known allergy. After a sting, remove rings and cool it; after a tick, see a doctor if a rash appears.',
+        fr: 'Piqûre dans la bouche ou la gorge, gêne pour respirer, malaise ou allergie connue : appelez aussitôt le 15. Après un dard, ôtez les bagues et refroidissez ; après une tique, consultez en cas de rougeur ou d’éruption.',
+        en: 'Call 15 at once for a sting in the mouth or throat, trouble breathing, collapse or a known allergy. After a sting, remove rings and cool it; after a tick, see a doctor if redness or a rash appears.',
       },
       imageAsset: 'wounds-tick',
       imageDescription: {

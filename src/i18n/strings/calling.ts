@@ -38,7 +38,8 @@ export const calling = defineStrings({
     smsPosition: 'Position GPS : %{coordinates}',
     cannotCall: 'L’appel n’a pas été lancé',
     cannotText: 'Le SMS ne s’est pas ouvert',
-    useAnotherPhone: 'Si cet appareil ne le permet pas, prenez un autre téléphone et composez le :',
+    useAnotherPhone:
+      'Si cet appareil ne le permet pas, prenez un autre téléphone et utilisez ce numéro :',
   },
   en: {
     call: 'Call %{number}',

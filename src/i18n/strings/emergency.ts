@@ -77,7 +77,7 @@ export const emergency = defineStrings({
     noOrUnsure: 'No, gasping, or not sure',
     nextQuestion: 'Next question',
     previousQuestion: 'Previous question',
-    noteTourniquet: 'Tourniquet on now',
+    noteTourniquet: 'I have just put it on',
     tourniquetAt: 'Tourniquet on at %{time}',
     ago: '%{duration} ago',
     startCooling: 'Start the timer',
