@@ -1,0 +1,16 @@
+export { forearm, type ArmPose } from './arms';
+export { builds } from './builds';
+export * from './care';
+export * from './cast';
+export * from './drawing';
+export type { Expression } from './faces';
+export * from './figure';
+export * from './geometry';
+export type { HandShape } from './hands';
+export * from './layouts';
+export type { LegPose } from './legs';
+export * from './marks';
+export * from './palette';
+export * from './paths';
+export * from './poses';
+export * from './props';
