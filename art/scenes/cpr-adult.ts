@@ -7,11 +7,9 @@ import {
   casualty,
   colours,
   compressing,
-  dashed,
   defibrillator,
   floorShadow,
   forbidden,
-  forearm,
   frontFigure,
   halo,
   inset,
@@ -33,6 +31,7 @@ import {
   type Drawing,
   type Scenes,
 } from '../kit';
+import { airwayCloseUp, checkingBreathing, givingBreaths } from './parts/airway';
 
 function response(): Drawing {
   const man = lying(casualty('marc'), [200, 260]);
@@ -60,29 +59,13 @@ function response(): Drawing {
 }
 
 function breathing(): Drawing {
-  const man = lying(casualty('marc'), [200, 260], { headTilt: -30 });
-  const helper = frontFigure(rescuer('awa'), {
-    ...kneelingFront(rescuer('awa'), { at: [100, 250] }),
-    hips: [100, 222],
-    foreshorten: 0.62,
-    headView: 'right',
-    headTilt: 22,
-    headAt: shift(man.at.mouth, 4, -32),
-    leftArm: { to: man.at.forehead, elbow: [50, 208], hand: 'edge', angle: 60, flip: true },
-    rightArm: { to: shift(man.at.chin, 1, 1), elbow: [150, 206], hand: 'twoFingers', angle: 175 },
-  });
   return [
-    camera({ on: [130, 208], zoom: 2.2 }, [
-      floorShadow([190, 258], 310, 26),
-      helper.core,
-      man.all,
-      helper.leftArm,
-      helper.rightArm,
-      helper.head,
-      dashed(`M${shift(helper.at.eye, 9, 3)} L${shift(man.at.breastbone, 16, -2)}`),
-    ]),
-    stopwatch({ at: [335, 68], scale: 1.2 }),
-    label([335, 122], '≤ 10 s'),
+    airwayCloseUp(
+      checkingBreathing(rescuer('awa'), casualty('marc')),
+      floorShadow([180, 252], 340, 36),
+    ),
+    stopwatch({ at: [348, 50], scale: 1.05 }),
+    label([348, 98], '≤ 10 s', { size: 19 }),
   ];
 }
 
@@ -159,30 +142,13 @@ function compress(): Drawing {
 }
 
 function breaths(): Drawing {
-  const woman = lying(casualty('claire'), [200, 260], { headTilt: -30, face: 'gasping' });
-  const helper = frontFigure(rescuer('omar'), {
-    ...kneelingFront(rescuer('omar'), { at: [100, 250] }),
-    hips: [100, 222],
-    foreshorten: 0.6,
-    headView: 'right',
-    headTilt: 50,
-    face: 'speaking',
-    headAt: shift(woman.at.mouth, 1, -16),
-    leftArm: { to: woman.at.nose, elbow: [42, 206], hand: 'pinch', angle: 5, flip: true },
-    rightArm: { to: shift(woman.at.chin, 1, 2), elbow: [156, 204], hand: 'twoFingers', angle: 170 },
-  });
   return [
-    camera({ on: [126, 208], zoom: 2.1 }, [
-      floorShadow([190, 258], 310, 26),
-      helper.core,
-      woman.all,
-      helper.leftArm,
-      helper.rightArm,
-      helper.head,
-    ]),
-    arrow([305, 196], [305, 150]),
-    label([325, 52], '× 2', { size: 24 }),
-    label([325, 100], '≈ 1 s'),
+    airwayCloseUp(
+      givingBreaths(rescuer('omar'), casualty('claire')),
+      floorShadow([180, 252], 340, 36),
+    ),
+    label([350, 36], '× 2', { size: 26 }),
+    label([350, 82], '≈ 1 s', { size: 19 }),
   ];
 }
 
