@@ -6,7 +6,11 @@ import { HEIGHT, WIDTH } from './geometry';
 import { colours } from './palette';
 import { box } from './paths';
 
-const PIXELS_PER_UNIT = 2.5;
+/**
+ * Pictures have hard edges and more pixels than a 3× phone shows. Their few flat colours then
+ * compress without loss to half the size of a lossy file, and scaling down smooths the edges.
+ */
+const PIXELS_PER_UNIT = 3.5;
 const font = {
   loadSystemFonts: false,
   fontFiles: [require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')],
@@ -19,10 +23,16 @@ function toPng(drawing: Drawing, width: number, height: number, magnification: n
   return new Resvg(svg, { font, fitTo, background: colours.page }).render().asPng();
 }
 
-export const renderScene = (scene: Drawing): Buffer => toPng(scene, WIDTH, HEIGHT, PIXELS_PER_UNIT);
+const withHardEdges =
+  (scene: Drawing): Drawing =>
+  (zoom) =>
+    `<g shape-rendering="crispEdges" text-rendering="optimizeSpeed">${toSvg(scene, zoom)}</g>`;
+
+export const renderScene = (scene: Drawing): Buffer =>
+  toPng(withHardEdges(scene), WIDTH, HEIGHT, PIXELS_PER_UNIT);
 
 export async function toWebp(png: Buffer): Promise<Buffer> {
-  return sharp(png).webp({ quality: 60, effort: 6 }).toBuffer();
+  return sharp(png).webp({ lossless: true, quality: 95, effort: 5 }).toBuffer();
 }
 
 /** Captioned pictures, three to a row, for looking at many at once. */
