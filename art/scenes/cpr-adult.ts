@@ -6,24 +6,18 @@ import {
   camera,
   casualty,
   colours,
-  compressing,
-  defibrillator,
   floorShadow,
   forbidden,
   frontFigure,
-  halo,
-  inset,
-  kneeling,
   kneelingFront,
   label,
   lying,
   motion,
-  phone,
+  phoning,
+  place,
   rescuer,
   shape,
   shift,
-  sideFigure,
-  sittingOnHeels,
   sound,
   stopwatch,
   target,
@@ -32,30 +26,12 @@ import {
   type Scenes,
 } from '../kit';
 import { airwayCloseUp, checkingBreathing, givingBreaths } from './parts/airway';
+import { breastbone, heelCloseUp, twoHanded } from './parts/compressions';
+import { device, switchingOn } from './parts/defibrillation';
+import { shakingShoulders } from './parts/shoulderShake';
 
 function response(): Drawing {
-  const man = lying(casualty('marc'), [200, 260]);
-  const awa = rescuer('awa');
-  const helper = sideFigure(awa, {
-    ...kneeling(awa, { at: [212, 248], facing: 'left' }),
-    lean: 66,
-    face: 'speaking',
-    headTilt: -18,
-    nearArm: { to: shift(man.near.shoulder, 2, -5), hand: 'grip' },
-    farArm: { to: shift(man.far.shoulder, -6, -16), hand: 'grip' },
-  });
-  return camera({ on: [198, 200], zoom: 1.42 }, [
-    floorShadow([200, 256], 275, 34),
-    helper.farArm,
-    helper.core,
-    man.all,
-    helper.nearArm,
-    sound(shift(helper.at.mouth, -6, 4), 135, 0.8),
-    arrow(shift(man.near.shoulder, -18, 27), shift(man.near.shoulder, 20, 27), {
-      bothWays: true,
-      width: 3.5,
-    }),
-  ]);
+  return camera({ on: [200, 200], zoom: 1.42 }, shakingShoulders(rescuer('awa'), casualty('marc')));
 }
 
 function breathing(): Drawing {
@@ -70,74 +46,62 @@ function breathing(): Drawing {
 }
 
 function call(): Drawing {
-  const man = lying(casualty('marc'), [150, 300]);
+  const man = lying(casualty('marc'), [160, 304]);
   const helper = frontFigure(rescuer('awa'), {
-    ...kneelingFront(rescuer('awa'), { at: [105, 286] }),
+    ...kneelingFront(rescuer('awa'), { at: [112, 286] }),
     headView: 'right',
     face: 'speaking',
-    rightArm: { to: [222, 135], hand: 'point', flip: true },
+    rightArm: { to: [228, 150], hand: 'point', flip: true },
   });
-  const stride = { ...walking(bystander('karim'), { at: [335, 280] }), lean: 14 };
-  const { ear } = sideFigure(bystander('karim'), stride).at;
-  const runner = sideFigure(bystander('karim'), {
-    ...stride,
-    face: 'speaking',
-    nearArm: { to: shift(ear, 2, 12), hand: 'grip', bend: 'right' },
+  const runner = phoning(bystander('karim'), {
+    ...walking(bystander('karim'), { at: [292, 256], scale: 0.82 }),
+    lean: 16,
   });
   return [
-    camera({ on: [250, 160], zoom: 0.8 }, [
-      floorShadow([230, 292], 450, 50),
-      shape(box([448, 100], 66, 80, 8), colours.white),
-      defibrillator({ at: [448, 104], scale: 0.8 }),
+    camera({ on: [232, 176], zoom: 0.96 }, [
+      floorShadow([232, 282], 410, 76),
+      shape(box([394, 140], 64, 80, 8), colours.white),
+      device({ at: [394, 144], scale: 0.8 }),
       helper.all,
       man.all,
-      runner.farArm,
-      runner.core,
-      phone({ at: shift(ear, 2, 4), scale: 0.42, rotate: -15 }),
-      runner.nearArm,
-      motion([305, 115]),
+      runner.all,
+      motion([272, 112]),
     ]),
-    label([48, 42], '15'),
-    label([98, 42], '18'),
-    label([154, 42], '112'),
+    label([40, 36], '15', { size: 22 }),
+    label([100, 36], '18', { size: 22 }),
+    label([168, 36], '112', { size: 22 }),
   ];
 }
 
 function hands(): Drawing {
-  const man = bareTorso(casualty('marc'), { hips: [108, 304] });
-  const profile = lying(casualty('marc', { bareChest: true }), [200, 260]);
-  const helper = compressing(rescuer('awa'), profile.at.breastbone);
+  const man = bareTorso(casualty('marc'), { hips: [108, 308] });
   return [
-    halo([120, 160]),
     man.all,
-    inset(
-      {
-        at: [300, 116],
-        radius: 90,
-        on: shift(profile.at.breastbone, -8, -8),
-        zoom: 2.2,
-        from: man.at.breastbone,
-      },
-      [profile.all, helper.inFront],
-    ),
+    breastbone(man),
+    heelCloseUp(rescuer('awa'), man.person, {
+      at: [294, 112],
+      radius: 96,
+      from: man.at.breastbone,
+    }),
     target(man.at.breastbone, 15),
   ];
 }
 
 function compress(): Drawing {
   const woman = lying(casualty('claire', { bareChest: true }), [200, 260]);
-  const helper = compressing(rescuer('omar'), woman.at.breastbone);
+  const helper = twoHanded(rescuer('omar'), woman.at.breastbone);
   return [
-    camera({ on: [200, 176], zoom: 1.48 }, [
+    camera({ on: [198, 176], zoom: 1.5 }, [
       floorShadow([200, 258], 265, 26),
       helper.behind,
       woman.all,
       helper.inFront,
     ]),
-    arrow([192, 140], [192, 212], { width: 8 }),
-    label([300, 70], '× 30', { size: 24 }),
-    label([300, 122], '100–120/min'),
-    label([256, 176], '≈ 5 cm'),
+    heelCloseUp(rescuer('omar'), woman.person, { at: [330, 156], radius: 60 }),
+    arrow([186, 146], [186, 214], { width: 9 }),
+    label([199, 36], '× 30', { size: 20 }),
+    label([317, 36], '100–120/min', { size: 18 }),
+    label([226, 118], '≈ 5 cm', { size: 19 }),
   ];
 }
 
@@ -154,26 +118,19 @@ function breaths(): Drawing {
 
 function keepGoing(): Drawing {
   const woman = lying(casualty('claire', { bareChest: true }), [200, 260]);
-  const helper = compressing(rescuer('omar'), woman.at.breastbone);
-  const witness = sideFigure(bystander('lina'), {
-    ...sittingOnHeels(bystander('lina'), { at: [312, 234], facing: 'left' }),
-    lean: 18,
-    headTilt: 8,
-    nearArm: { to: [238, 208], hand: 'point' },
-    farArm: { to: [236, 180], hand: 'grip' },
-  });
+  const helper = twoHanded(rescuer('omar'), woman.at.breastbone);
   return [
-    camera({ on: [212, 165], zoom: 1.34 }, [
-      floorShadow([212, 246], 290, 54),
+    camera({ on: [208, 168], zoom: 1.38 }, [
+      floorShadow([212, 238], 290, 70),
+      place(
+        { at: [316, 198], scale: 0.84 },
+        switchingOn(bystander('lina'), { at: [0, 0], scale: 0.72 }),
+      ),
       helper.behind,
-      witness.farArm,
-      witness.core,
-      defibrillator({ at: [226, 204], scale: 0.62 }),
-      witness.nearArm,
       woman.all,
       helper.inFront,
     ]),
-    label([232, 42], '30 : 2', { size: 26 }),
+    label([204, 40], '30 : 2', { size: 28 }),
   ];
 }
 
@@ -195,8 +152,8 @@ function avoid(): Drawing {
     rightArm: { to: shift(man.right.hip, 4, -8), hand: 'grip' },
   });
   return [
-    camera({ on: [196, 196], zoom: 1.1 }, [
-      floorShadow([200, 264], 290, 44),
+    camera({ on: [202, 204], zoom: 0.96 }, [
+      floorShadow([200, 262], 230, 44),
       helper.core,
       man.all,
       helper.leftArm,

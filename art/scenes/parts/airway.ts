@@ -3,7 +3,6 @@ import {
   builds,
   camera,
   capsule,
-  colours,
   dashed,
   ellipse,
   fill,
@@ -69,7 +68,7 @@ function stoopOver(
     { root: [6, -48], rest: 90, side: -1, scale: 1 },
     {
       to: shift(fromMouth(patient, patient.at.chin), 1.8, 2.2),
-      elbow: [44, -36],
+      elbow: [42, -38],
       hand: 'twoFingers',
       angle: 163,
       flip: true,

@@ -1,0 +1,244 @@
+import {
+  arrow,
+  bareTorso,
+  between,
+  cable,
+  camera,
+  capsule,
+  casualty,
+  CENTRE,
+  colours,
+  dashed,
+  forbidden,
+  frontFigure,
+  inset,
+  kneelingFront,
+  label,
+  line,
+  lying,
+  pad,
+  phoning,
+  rescuer,
+  shade,
+  shape,
+  sideFigure,
+  sittingOnFloor,
+  sittingOnHeels,
+  standing,
+  stopwatch,
+  type Drawing,
+  type Placement,
+  type Point,
+  type Scenes,
+} from '../kit';
+import { airwayCloseUp, checkingBreathing } from './parts/airway';
+import { twoHanded } from './parts/compressions';
+import { device, openShirt, wipingChest } from './parts/defibrillation';
+import { bank, drips, lifebuoy, openWater, puddle, shore } from './parts/waterside';
+
+const helper = rescuer('claire');
+const man = casualty('karim', { shorts: true, barefoot: true });
+
+function call(): Drawing {
+  const caller = phoning(helper, {
+    ...standing(helper, { at: [70, 214], scale: 0.84 }),
+    farArm: { to: [150, 84], hand: 'point' },
+  });
+  const swimmer = sideFigure(man, {
+    hips: [310, 318],
+    facing: 'left',
+    scale: 0.9,
+    headTilt: -42,
+    face: 'distress',
+    nearArm: { to: [262, 244], hand: 'open' },
+    farArm: { to: [268, 220], hand: 'open' },
+  });
+  return [
+    swimmer.all,
+    openWater(),
+    bank(140),
+    caller.all,
+    dashed('M160,94 L286,194'),
+    label([256, 48], '18', { size: 28 }),
+    label([340, 48], '112', { size: 28 }),
+  ];
+}
+
+function reachOut(): Drawing {
+  const onPole = (share: number): Point => between([84, 144], [306, 210], share);
+  const holder = sideFigure(helper, {
+    ...sittingOnHeels(helper, { at: [56, 214], scale: 1.12 }),
+    lean: 14,
+    face: 'speaking',
+    nearArm: { to: onPole(0.14), hand: 'fist' },
+    farArm: { to: onPole(0.28), hand: 'fist' },
+  });
+  const swimmer = sideFigure(man, {
+    hips: [366, 298],
+    facing: 'left',
+    lean: 18,
+    scale: 1.05,
+    headTilt: -28,
+    face: 'distress',
+    nearArm: { to: onPole(0.93), hand: 'fist' },
+    farArm: { to: onPole(0.8), hand: 'fist' },
+  });
+  return [
+    swimmer.farArm,
+    swimmer.core,
+    holder.farArm,
+    shape(capsule(onPole(0), 2.6, onPole(1), 2.6), colours.wood),
+    swimmer.nearArm,
+    openWater(),
+    bank(150),
+    holder.core,
+    holder.nearArm,
+    lifebuoy({ at: [266, 92], rotate: 20, scale: 1.25 }),
+    arrow([140, 72], [226, 70], { bow: 14, width: 5 }),
+  ];
+}
+
+function breathing(): Drawing {
+  return [
+    shore(120, 172),
+    airwayCloseUp(checkingBreathing(helper, man), puddle([180, 260], 250, 30)),
+    drips([
+      [250, 200],
+      [340, 200],
+      [226, 266],
+      [108, 272],
+    ]),
+    stopwatch({ at: [348, 50], scale: 1.05 }),
+    label([348, 98], '≤ 10 s', { size: 19 }),
+  ];
+}
+
+function compress(): Drawing {
+  const patient = lying({ ...man, bareChest: true }, [200, 260]);
+  const pressing = twoHanded(helper, patient.at.breastbone);
+  return [
+    shore(104, 170),
+    camera({ on: [198, 178], zoom: 1.5 }, [
+      puddle([196, 258], 250, 26),
+      pressing.behind,
+      patient.all,
+      pressing.inFront,
+    ]),
+    lifebuoy({ at: [340, 200] }),
+    drips([
+      [80, 276],
+      [172, 244],
+      [300, 260],
+    ]),
+    arrow([186, 140], [186, 216], { width: 9 }),
+    label([290, 50], '30 : 2', { size: 28 }),
+  ];
+}
+
+function dryChest(): Drawing {
+  const patient = bareTorso(man, { hips: [150, 310] });
+  const machine: Placement = { at: [326, 106], scale: 1.5 };
+  const spots: Point[] = [
+    [300, 226],
+    [354, 226],
+  ];
+  return [
+    shore(0, 30),
+    patient.all,
+    openShirt(patient),
+    wipingChest(helper, patient),
+    arrow([120, 256], [180, 256], { bothWays: true }),
+    spots.map((at) => [cable(at, machine.at, 0), pad({ at, scale: 2.3 })]),
+    device(machine),
+  ];
+}
+
+function warm(): Drawing {
+  const child = casualty('emma', { bareChest: true, shorts: true, barefoot: true });
+  const girl = sideFigure(child, {
+    ...sittingOnFloor(child, { at: [206, 260] }),
+    lean: 4,
+    face: 'worried',
+  });
+  const carer = sideFigure(helper, {
+    ...sittingOnHeels(helper, { at: [136, 256] }),
+    lean: 20,
+    headTilt: 6,
+    nearArm: { to: [200, 212], hand: 'flat' },
+    farArm: { to: [206, 198], hand: 'flat' },
+  });
+  return [
+    shore(84, 150),
+    camera({ on: [216, 192], zoom: 1.64 }, [
+      carer.farArm,
+      carer.core,
+      girl.core,
+      shape(
+        'M200,190 Q208,197 218,194 C228,204 228,226 240,232 Q256,236 262,261 H186 C186,230 186,202 200,190Z',
+        colours.orange,
+      ),
+      line('M218,195 Q208,226 222,260 M200,226 Q197,244 200,256', shade(colours.orange, 0.4)),
+      carer.nearArm,
+      puddle([296, 214], 62, 26),
+      shape(
+        'M284,203 H291 Q297,207 303,203 H310 L320,210 L313,214 L309,211 L310,223 H283 L285,211 L280,214 L274,210Z',
+        child.top,
+      ),
+      drips(
+        [
+          [296, 214],
+          [320, 220],
+          [232, 166],
+        ],
+        0.5,
+      ),
+    ]),
+    label([350, 42], '15', { size: 24 }),
+  ];
+}
+
+function avoid(): Drawing {
+  const patient = sideFigure(man, {
+    hips: [214, 246],
+    facing: 'left',
+    lean: 90,
+    face: 'closed',
+    headView: 'front',
+    nearArm: { to: [226, 262] },
+    nearLeg: { to: [324, 252], angle: 14 },
+    farLeg: { to: [322, 248], angle: 14 },
+  });
+  const slapper = frontFigure(helper, {
+    ...kneelingFront(helper, { at: [226, 238], scale: 0.86 }),
+    lean: -8,
+    headView: 'left',
+    headTilt: -16,
+    leftArm: { to: [162, 134], elbow: [180, 152], hand: 'open' },
+  });
+  return [
+    inset({ at: CENTRE, radius: 132, on: CENTRE }, [
+      shore(70, 126),
+      camera({ on: [206, 210], zoom: 0.9 }, [
+        puddle([210, 258], 260, 30),
+        slapper.all,
+        patient.all,
+        arrow([152, 156], [158, 224], { bow: -10 }),
+        drips([
+          [112, 274],
+          [126, 282],
+        ]),
+      ]),
+    ]),
+    forbidden(),
+  ];
+}
+
+export const scenes: Scenes = {
+  'drowning-call': call,
+  'drowning-reach': reachOut,
+  'drowning-breathing': breathing,
+  'drowning-compress': compress,
+  'drowning-dry-chest': dryChest,
+  'drowning-warm': warm,
+  'drowning-avoid': avoid,
+};
