@@ -56,7 +56,7 @@ function switchOn(): Drawing {
   const pressing = twoHanded(witness, patient.at.breastbone);
   const machine: Placement = { at: [308, 100], scale: 1.75 };
   return [
-    camera({ on: [196, 260], at: [140, 196], zoom: 1.04 }, [
+    camera({ on: [196, 260], at: [152, 250], zoom: 1.14 }, [
       floorShadow([200, 258], 255, 26),
       pressing.behind,
       patient.all,
@@ -66,7 +66,7 @@ function switchOn(): Drawing {
     line(circle(powerButton(machine), 16), colours.red, 4),
     sound([361, 128], 0, 1.4),
     forearm(helper, {
-      from: [330, 350],
+      from: [390, 340],
       to: shift(powerButton(machine), 1, 7),
       hand: 'point',
       scale: 2.3,

@@ -10,17 +10,17 @@ import {
   colours,
   dashed,
   forbidden,
-  frontFigure,
   inset,
-  kneelingFront,
   label,
   line,
   lying,
   pad,
+  pain,
   phoning,
   rescuer,
   shade,
   shape,
+  shift,
   sideFigure,
   sittingOnFloor,
   sittingOnHeels,
@@ -42,7 +42,7 @@ const man = casualty('karim', { shorts: true, barefoot: true });
 function call(): Drawing {
   const caller = phoning(helper, {
     ...standing(helper, { at: [70, 214], scale: 0.84 }),
-    farArm: { to: [150, 84], hand: 'point' },
+    farArm: { to: [146, 108], hand: 'point' },
   });
   const swimmer = sideFigure(man, {
     hips: [310, 318],
@@ -58,7 +58,7 @@ function call(): Drawing {
     openWater(),
     bank(140),
     caller.all,
-    dashed('M160,94 L286,194'),
+    dashed('M156,114 L296,202'),
     label([256, 48], '18', { size: 28 }),
     label([340, 48], '112', { size: 28 }),
   ];
@@ -118,7 +118,7 @@ function compress(): Drawing {
   const pressing = twoHanded(helper, patient.at.breastbone);
   return [
     shore(104, 170),
-    camera({ on: [198, 178], zoom: 1.5 }, [
+    camera({ on: [201, 178], zoom: 1.45 }, [
       puddle([196, 258], 250, 26),
       pressing.behind,
       patient.all,
@@ -158,6 +158,7 @@ function warm(): Drawing {
   const girl = sideFigure(child, {
     ...sittingOnFloor(child, { at: [206, 260] }),
     lean: 4,
+    farLeg: { to: [276, 250] },
     face: 'worried',
   });
   const carer = sideFigure(helper, {
@@ -188,7 +189,7 @@ function warm(): Drawing {
         [
           [296, 214],
           [320, 220],
-          [232, 166],
+          [274, 222],
         ],
         0.5,
       ),
@@ -202,31 +203,39 @@ function avoid(): Drawing {
     hips: [214, 246],
     facing: 'left',
     lean: 90,
-    face: 'closed',
-    headView: 'front',
-    nearArm: { to: [226, 262] },
+    face: 'gasping',
+    headTilt: -12,
+    nearArm: { to: [226, 260], hand: 'edge' },
     nearLeg: { to: [324, 252], angle: 14 },
     farLeg: { to: [322, 248], angle: 14 },
   });
-  const slapper = frontFigure(helper, {
-    ...kneelingFront(helper, { at: [226, 238], scale: 0.86 }),
-    lean: -8,
-    headView: 'left',
-    headTilt: -16,
-    leftArm: { to: [162, 134], elbow: [180, 152], hand: 'open' },
+  const back = patient.at.shoulderBlades;
+  const slapper = sideFigure(helper, {
+    ...sittingOnHeels(helper, { at: [238, 232], facing: 'left' }),
+    lean: 42,
+    face: 'worried',
+    headTilt: -10,
+    nearArm: { to: shift(back, 4, -4), hand: 'open', angle: 165 },
+    farArm: { to: [200, 220] },
   });
   return [
     inset({ at: CENTRE, radius: 132, on: CENTRE }, [
       shore(70, 126),
-      camera({ on: [206, 210], zoom: 0.9 }, [
-        puddle([210, 258], 260, 30),
-        slapper.all,
+      camera({ on: [186, 206], zoom: 1.16 }, [
+        puddle([190, 260], 260, 30),
+        slapper.farArm,
+        slapper.core,
         patient.all,
-        arrow([152, 156], [158, 224], { bow: -10 }),
-        drips([
-          [112, 274],
-          [126, 282],
-        ]),
+        slapper.nearArm,
+        arrow(shift(back, -22, -50), shift(back, -8, -14), { bow: -6, width: 5 }),
+        pain(back, 13, [40, 90, 140]),
+        drips(
+          [
+            [128, 272],
+            [140, 280],
+          ],
+          0.7,
+        ),
       ]),
     ]),
     forbidden(),

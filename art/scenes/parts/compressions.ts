@@ -42,6 +42,7 @@ export function twoHanded(
   const side = looks === 'left' ? -1 : 1;
   const { head } = frontFigure(person, {
     hips: figure.at.hips,
+    face: 'worried',
     headView: looks,
     headTilt: 20 * side,
     headAt: shift(figure.at.head, 5 * side, 4),
@@ -64,6 +65,7 @@ export function oneHanded(person: Person, { at }: SideFigure): Compressions {
   const figure = frontFigure(person, {
     hips: from(spine, trunk * foreshorten - height),
     foreshorten,
+    face: 'worried',
     headView: 'right',
     headTilt: 22,
     leftArm: {

@@ -64,7 +64,7 @@ export function adultPads(figure: FrontFigure): {
   const { chest } = builds[person.build].width;
   return {
     upper: { at: on(-chest * 0.52, 0.965), rotate: rotate + 90, scale: scale * 0.92 },
-    lower: { at: on(chest * 0.8, 0.525), rotate: rotate + 10, scale: scale * 0.92 },
+    lower: { at: on(chest * 0.74, 0.53), rotate: rotate + 10, scale: scale * 0.92 },
     slippedStrap: band(
       `M${on(-chest * 0.634, 0.89)} L${on(-chest * 0.68, 1.13)}`,
       person.skin,

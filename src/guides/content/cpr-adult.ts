@@ -94,8 +94,8 @@ export const cprAdult: Guide = {
       },
       imageAsset: 'cpr-adult-hands',
       imageDescription: {
-        fr: 'Gros plan sur deux mains superposées, doigts entrecroisés et relevés, le talon posé sur la moitié basse du sternum.',
-        en: 'Close-up of two stacked hands, fingers laced and lifted, with the heel on the lower half of the breastbone.',
+        fr: 'Une cible marque la moitié basse du sternum. En gros plan, le talon d’une main y est posé, l’autre main dessus, doigts entrecroisés et relevés.',
+        en: 'A target marks the lower half of the breastbone. In close-up, the heel of one hand rests on it, the other hand on top, fingers laced and lifted.',
       },
     },
     {
@@ -141,8 +141,8 @@ export const cprAdult: Guide = {
       },
       imageAsset: 'cpr-adult-continue',
       imageDescription: {
-        fr: 'Le sauveteur masse la victime sous les chiffres 30 et 2, pendant qu’un témoin s’agenouille en face avec un défibrillateur.',
-        en: 'The rescuer gives compressions under the figures 30 and 2, while a bystander kneels opposite with a defibrillator.',
+        fr: 'Le sauveteur masse la victime sous les chiffres 30 et 2, pendant qu’un témoin à genoux allume un défibrillateur.',
+        en: 'The rescuer gives compressions under the figures 30 and 2, while a kneeling bystander switches a defibrillator on.',
       },
       productIds: ['aed'],
       links: [{ to: 'guide', guideId: 'defibrillator' }],

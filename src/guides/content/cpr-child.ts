@@ -86,8 +86,8 @@ export const cprChild: Guide = {
       },
       imageAsset: 'cpr-child-call',
       imageDescription: {
-        fr: 'À genoux près d’un enfant allongé, le sauveteur pose au sol un téléphone sur haut-parleur qui affiche le 15.',
-        en: 'Kneeling by a child lying on their back, the rescuer puts down a phone that is on speaker and shows 15.',
+        fr: 'À genoux près d’un enfant allongé, le sauveteur désigne un témoin qui apporte un défibrillateur, téléphone à l’oreille.',
+        en: 'Kneeling by a child lying on their back, the rescuer points to a bystander who is bringing a defibrillator, phone to their ear.',
       },
     },
     {
@@ -133,8 +133,8 @@ export const cprChild: Guide = {
       },
       imageAsset: 'cpr-child-continue',
       imageDescription: {
-        fr: 'Le sauveteur masse un enfant d’une main sous les chiffres 15 et 2, pendant qu’un témoin ouvre un défibrillateur.',
-        en: 'The rescuer gives a child one-handed compressions under the figures 15 and 2, while a bystander opens a defibrillator.',
+        fr: 'Le sauveteur masse un enfant d’une main sous les chiffres 15 et 2, pendant qu’un témoin allume un défibrillateur.',
+        en: 'The rescuer gives a child one-handed compressions under the figures 15 and 2, while a bystander switches a defibrillator on.',
       },
       productIds: ['aed'],
       links: [{ to: 'guide', guideId: 'defibrillator' }],

@@ -47,8 +47,8 @@ export const defibrillator: Guide = {
       },
       imageAsset: 'defibrillator-switch-on',
       imageDescription: {
-        fr: 'Le sauveteur appuie sur le bouton de marche d’un défibrillateur posé au sol, pendant qu’un témoin masse la victime.',
-        en: 'The rescuer presses the power button of a defibrillator on the ground, while a bystander gives the casualty compressions.',
+        fr: 'Un doigt appuie sur le bouton de marche d’un défibrillateur, qui se met à parler, pendant qu’un témoin masse la victime.',
+        en: 'A finger presses the power button of a defibrillator, which starts to speak, while a bystander gives the casualty compressions.',
       },
       productIds: ['aed'],
     },
@@ -108,8 +108,8 @@ export const defibrillator: Guide = {
       },
       imageAsset: 'defibrillator-stand-clear',
       imageDescription: {
-        fr: 'Bras écartés, le sauveteur tient un témoin à distance de la victime reliée au défibrillateur, qui affiche un éclair.',
-        en: 'With arms spread, the rescuer keeps a bystander back from the casualty, who is connected to a defibrillator showing a lightning bolt.',
+        fr: 'Mains levées, le sauveteur et un témoin restent hors d’une zone rouge tracée autour de la victime, reliée au défibrillateur surmonté d’un éclair.',
+        en: 'With hands raised, the rescuer and a bystander stay outside a red zone round the casualty, who is connected to a defibrillator under a lightning bolt.',
       },
     },
     {

@@ -71,8 +71,8 @@ export const drowning: Guide = {
       },
       imageAsset: 'drowning-reach',
       imageDescription: {
-        fr: 'À genoux sur la berge, le sauveteur tend une perche à la personne dans l’eau, près de laquelle flotte une bouée.',
-        en: 'Kneeling on the bank, the rescuer holds out a pole to the person in the water, with a lifebuoy floating near them.',
+        fr: 'À genoux sur la berge, le sauveteur tend une perche à la personne dans l’eau, vers laquelle une bouée est lancée.',
+        en: 'Kneeling on the bank, the rescuer holds out a pole to the person in the water, as a lifebuoy flies towards them.',
       },
     },
     {
@@ -118,8 +118,8 @@ export const drowning: Guide = {
       },
       imageAsset: 'drowning-dry-chest',
       imageDescription: {
-        fr: 'Gros plan : deux mains sèchent avec une serviette la poitrine mouillée de la victime, près d’un défibrillateur ouvert.',
-        en: 'Close-up: two hands dry the casualty’s wet chest with a towel, next to an open defibrillator.',
+        fr: 'Gros plan : une main sèche avec une serviette la poitrine mouillée de la victime, près d’un défibrillateur aux électrodes prêtes.',
+        en: 'Close-up: a hand dries the casualty’s wet chest with a towel, next to a defibrillator with its pads ready.',
       },
       productIds: ['aed'],
       links: [{ to: 'guide', guideId: 'defibrillator' }],
@@ -151,8 +151,8 @@ export const drowning: Guide = {
       },
       imageAsset: 'drowning-warm',
       imageDescription: {
-        fr: 'Sur la berge, le sauveteur entoure d’une couverture un enfant assis aux cheveux mouillés, ses vêtements trempés posés à côté.',
-        en: 'On the bank, the rescuer wraps a blanket round a seated child with wet hair, their soaked clothes in a pile nearby.',
+        fr: 'Sur la berge, le sauveteur entoure d’une couverture un enfant assis, son tee-shirt trempé posé à côté.',
+        en: 'On the bank, the rescuer wraps a blanket round a seated child, whose soaked T-shirt lies nearby.',
       },
       productIds: ['foil-blanket'],
       links: [{ to: 'guide', guideId: 'heat-cold' }],
