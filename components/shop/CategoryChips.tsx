@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, spacing } from '@/components/ui';
+import { View } from 'react-native';
+import { Chip, Wrap } from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { PRODUCT_CATEGORIES } from '@/src/shop/product';
 import type { CategoryFilter } from '@/src/shop/search';
@@ -15,13 +15,8 @@ interface Props {
 export function CategoryChips({ value, onChange }: Props): ReactElement {
   const { t } = useI18n();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.edgeToEdge}
-    >
-      <View role="radiogroup" aria-label={t('shop.categories')} style={styles.chips}>
+    <View role="radiogroup" aria-label={t('shop.categories')}>
+      <Wrap>
         {FILTERS.map((filter) => (
           <Chip
             key={filter}
@@ -31,12 +26,7 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
             onPress={() => onChange(filter)}
           />
         ))}
-      </View>
-    </ScrollView>
+      </Wrap>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -spacing.lg },
-  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -21,19 +21,15 @@ export const ProductTile = memo(function ProductTile({
     <Touchable
       aria-label={[product.name, ...facts].join(', ')}
       onPress={() => navigation.navigate('Product', { productId: product.id })}
-      style={styles.tile}
+      style={styles.grow}
     >
       <Card style={styles.card}>
         <ProductPhoto product={product} />
-        {product.certified && (
-          <View style={styles.corner}>
-            <CertifiedPill />
-          </View>
-        )}
         <View style={styles.texts}>
-          <AppText variant="captionStrong" numberOfLines={3}>
+          <AppText variant="captionStrong" numberOfLines={4} style={styles.grow}>
             {product.name}
           </AppText>
+          {product.certified && <CertifiedPill />}
           <AppText variant="button" color="primaryDark">
             {price}
           </AppText>
@@ -44,8 +40,7 @@ export const ProductTile = memo(function ProductTile({
 });
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
-  corner: { position: 'absolute', top: spacing.md, left: spacing.md },
-  texts: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.xs },
+  texts: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs, padding: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, Button, Chip, radii, Section, spacing, Wrap } from '@/components/ui';
+import { typeset } from '@/src/i18n/typeset';
 import { SAMPLE_SITE, samplePhotoSource } from './sampleSeller';
 
 const BANK_URL = 'https://paiement.banque.example/verification';
@@ -45,7 +46,7 @@ export function SamplePage({ url, onFollow, onRefuse, onFail }: Props): ReactEle
         {title}
       </AppText>
       {content === PRODUCT_PAGE && <Image source={samplePhotoSource(url)} style={styles.photo} />}
-      <AppText>{text}</AppText>
+      <AppText>{typeset(text)}</AppText>
       {link && <Button look="good" label={link.label} onPress={() => onFollow(link.url)} />}
       <Section title="Simuler">
         <Wrap>

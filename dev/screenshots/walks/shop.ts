@@ -1,9 +1,14 @@
 import { GUIDES } from '@/src/guides/guides';
+import { PRODUCTS_KEY } from '@/src/shop/storedCopy';
 import type { Visitor, Walk } from '../visitor';
 
 /** Starts the app again on the shop, with what it has stored and another network. */
 async function reopenShop({ page, tap, t }: Visitor, network: string): Promise<void> {
-  const url = new URL(page.url());
+  // Not `page.url()`: the navigator has rewritten it, without the text size.
+  const [opened] = await page.evaluate(() =>
+    performance.getEntriesByType('navigation').map(({ name }) => name),
+  );
+  const url = new URL(String(opened));
   url.searchParams.set('network', network);
   await page.goto(url.href);
   await tap(t('shop.title'), 'tab');
@@ -50,6 +55,18 @@ const browseOffline: Walk = async (visitor) => {
   await page.unrouteAll();
 };
 
+const loseServer: Walk = async (visitor) => {
+  const { page, tap, shoot, t } = visitor;
+  await page.evaluate((key) => {
+    localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), abridged: true });
+  }, PRODUCTS_KEY);
+  await reopenShop(visitor, 'slow');
+  await shoot('shop-abridged');
+  await tap(t('shop.loadAll'));
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await shoot('shop-slow');
+};
+
 const haveNoCopy: Walk = async (visitor) => {
   const { page, open, shoot, t } = visitor;
   await open();
@@ -71,5 +88,6 @@ const readGuide: Walk = async ({ page, open, tap, shoot, t, localize }) => {
 };
 
 export const shopWalk: Walk = async (visitor) => {
-  for (const part of [browse, order, browseOffline, haveNoCopy, readGuide]) await part(visitor);
+  for (const part of [browse, order, browseOffline, loseServer, haveNoCopy, readGuide])
+    await part(visitor);
 };

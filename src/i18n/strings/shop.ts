@@ -13,10 +13,10 @@ export const shop = defineStrings({
     other: 'Autres',
     count: { one: '%{count} produit', other: '%{count} produits' },
     noMatch: 'Aucun résultat',
-    noMatchHint: 'Essayez un autre mot, ou voyez nos suggestions.',
+    noMatchHint: 'Essayez un autre mot.',
     elsewhere: {
-      one: '%{count} résultat dans une autre catégorie',
-      other: '%{count} résultats dans les autres catégories',
+      one: 'Voir %{count} résultat ailleurs',
+      other: 'Voir %{count} résultats ailleurs',
     },
     suggestions: 'Suggestions',
     certified: 'Certifié',
@@ -49,7 +49,7 @@ export const shop = defineStrings({
     pageFailedText:
       'Vérifiez votre connexion. Si vous étiez en train de payer, cherchez la confirmation du vendeur avant de recommencer.',
 
-    recommended: 'Produit conseillé : %{product}',
+    recommended: 'Conseillé : %{product}',
     'safety-vest': 'gilet',
     'face-shield': 'masque',
     aed: 'défibrillateur',
@@ -74,7 +74,7 @@ export const shop = defineStrings({
     other: 'Other',
     count: { one: '%{count} product', other: '%{count} products' },
     noMatch: 'No match',
-    noMatchHint: 'Try another word, or see our suggestions.',
+    noMatchHint: 'Try another word.',
     elsewhere: {
       one: '%{count} match in another category',
       other: '%{count} matches in other categories',
