@@ -9,7 +9,7 @@ async function skipMinutes(minutes) {
 }
 
 describe.each([
-  { tile: 'Bleeding', start: 'Tourniquet on now' },
+  { tile: 'Bleeding', start: 'I have just put it on' },
   { tile: 'Burn', start: 'Start the timer' },
 ])('the timer on the $tile card', ({ tile, start }) => {
   async function startTimer(phone = usedPhone()) {
@@ -83,7 +83,7 @@ describe.each([
 
 test('one tap notes the tourniquet’s time of day', async () => {
   await openTile('Bleeding');
-  await tap('Tourniquet on now');
+  await tap('I have just put it on');
   expect(screen.getByText('Tourniquet on at 14:30')).toBeOnTheScreen();
 });
 

@@ -68,7 +68,7 @@ export function cuff(
     stub: `${tube(0)} A${rootRadius},${rootRadius} 0 0 1 ${edge(0, -1)}Z`,
     outline: rim(tube(free)),
     colour: [
-      fill(tube(free * 0.8), colour),
+      fill(tube(free * 0.65), colour),
       line(`M${edge(hem, -1)} L${edge(hem, 1)}`, colours.ink, FINE),
     ],
   };

@@ -18,7 +18,7 @@ export function LargeGesture({ gesture }: { gesture: Gesture }): ReactElement {
   return (
     <>
       <Picture id={gesture.picture} maxHeight={Math.max(SMALLEST_HEIGHT, height - HEIGHT_TAKEN)} />
-      <AppText variant="title" color="white">
+      <AppText variant="button" color="white">
         {t(gesture.text)}
       </AppText>
     </>

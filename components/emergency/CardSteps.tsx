@@ -12,6 +12,7 @@ import { TourniquetTime } from './TourniquetTime';
 
 const TOOLS = {
   tourniquet: <TourniquetTime />,
+  tourniquetGuide: <FullGuideButton guideId="tourniquet" label="emergency.howToTourniquet" />,
   cooling: <CoolingTimer />,
   poisonCentre: <PoisonCentreButton />,
 };

@@ -3,15 +3,21 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import type { GuideId } from '@/src/guides/guide';
 import { useI18n } from '@/src/i18n/I18nProvider';
+import type { TextKey } from '@/src/i18n/translator';
 
-export function FullGuideButton({ guideId }: { guideId: GuideId }): ReactElement {
+interface Props {
+  guideId: GuideId;
+  label?: TextKey;
+}
+
+export function FullGuideButton({ guideId, label = 'emergency.fullGuide' }: Props): ReactElement {
   const navigation = useNavigation();
   const { t } = useI18n();
   return (
     <Button
       look="night"
       icon="book-outline"
-      label={t('emergency.fullGuide')}
+      label={t(label)}
       onPress={() => navigation.navigate('EmergencyGuide', { guideId })}
     />
   );

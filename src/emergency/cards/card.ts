@@ -9,7 +9,7 @@ export interface CardStep {
   text: Localized;
   detail: Localized;
   /** The button that the step needs at hand. */
-  tool?: TimerName | 'poisonCentre';
+  tool?: TimerName | 'poisonCentre' | 'tourniquetGuide';
 }
 
 export interface EmergencyCard {

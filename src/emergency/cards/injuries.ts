@@ -34,6 +34,7 @@ export const bleeding: EmergencyCard = {
         fr: '5 à 7 cm au-dessus de la plaie, côté cœur, jamais sur une articulation. Serrez jusqu’à l’arrêt du saignement.',
         en: '5 to 7 cm above the wound, on the heart side, never on a joint. Tighten until the bleeding stops.',
       },
+      tool: 'tourniquetGuide',
     },
     {
       picture: 'tourniquet-time',

@@ -12,11 +12,11 @@ export const cpr = defineStrings({
     babyHands: 'Pouces superposés, enfoncez le centre de la poitrine d’environ 4 cm.',
     mouthBreaths: 'Tête basculée, menton levé, nez pincé : soufflez 1 seconde.',
     babyBreaths:
-      'Tête dans l’axe, menton levé, votre bouche sur sa bouche et son nez : soufflez 1 seconde, juste assez pour soulever la poitrine.',
+      'Tête dans l’axe, menton levé, votre bouche sur sa bouche et son nez : juste assez d’air pour soulever la poitrine.',
     adultPads:
-      'Une électrode sous sa clavicule droite, l’autre sur son flanc gauche, 5 à 10 cm sous l’aisselle.',
+      'Poitrine nue et sèche : une électrode sous sa clavicule droite, l’autre sur son flanc gauche, 5 à 10 cm sous l’aisselle.',
     smallPads:
-      'Électrodes ou mode enfant : suivez le dessin. Sinon, électrodes adulte : une au milieu de la poitrine, une au milieu du dos.',
+      'Poitrine nue et sèche. Électrodes ou mode enfant : suivez le dessin. Sinon, électrodes adulte : une au milieu de la poitrine, une au milieu du dos.',
     gasping: 'Pas de réponse, pas de souffle : massez. Des râles ne sont pas une respiration.',
     callFirst: 'Appelez, mettez le haut-parleur et revenez ici.',
     sendForAed: 'Envoyez quelqu’un chercher un défibrillateur.',
@@ -42,7 +42,7 @@ export const cpr = defineStrings({
     began: 'Début à %{time} · %{duration}',
     aedHere: 'Le défibrillateur est là',
     aedNotHere: 'Le défibrillateur n’est pas là',
-    obeyAed: 'Allumez-le et obéissez à sa voix. Dénudez et séchez la poitrine.',
+    obeyAed: 'Allumez-le et obéissez à sa voix.',
     handsOff: 'Personne ne touche la victime pendant l’analyse et le choc.',
     resumeAtOnce: 'Choc ou pas, reprenez aussitôt le massage.',
     backToCpr: 'Revenir au massage',
@@ -58,11 +58,11 @@ export const cpr = defineStrings({
     babyHands: 'With stacked thumbs, push the centre of the chest down about 4 cm.',
     mouthBreaths: 'Head tilted back, chin lifted, nose pinched: blow for 1 second.',
     babyBreaths:
-      'Head in line, chin lifted, your mouth over their mouth and nose: blow for 1 second, just until the chest rises.',
+      'Head in line, chin lifted, your mouth over their mouth and nose: just enough air to raise the chest.',
     adultPads:
-      'One pad under their right collarbone, the other on their left side, 5 to 10 cm below the armpit.',
+      'Chest bare and dry: one pad under their right collarbone, the other on their left side, 5 to 10 cm below the armpit.',
     smallPads:
-      'Child pads or child mode: follow the picture. With neither, adult pads: one mid-chest, one mid-back.',
+      'Chest bare and dry. Child pads or child mode: follow the picture. With neither, adult pads: one mid-chest, one mid-back.',
     gasping: 'No response, no breathing: push. Gasping is not breathing.',
     callFirst: 'Call, put the speaker on and come back here.',
     sendForAed: 'Send someone for a defibrillator.',
@@ -88,7 +88,7 @@ export const cpr = defineStrings({
     began: 'Began at %{time} · %{duration}',
     aedHere: 'The defibrillator is here',
     aedNotHere: 'The defibrillator is not here',
-    obeyAed: 'Switch it on and obey its voice. Bare and dry the chest.',
+    obeyAed: 'Switch it on and obey its voice.',
     handsOff: 'Nobody touches them during the analysis and the shock.',
     resumeAtOnce: 'Shock or no shock, restart compressions at once.',
     backToCpr: 'Back to compressions',
