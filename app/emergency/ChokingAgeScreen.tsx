@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { EmergencyPage } from '@/components/layout/EmergencyPage';
 import { Picture } from '@/components/pictures/Picture';
-import { AppText, colors, radii, spacing, Touchable } from '@/components/ui';
+import { AppText, colors, radii, spacing, Touchable, useShortScreen } from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
 const YOUNGEST_FIRST = ['baby', 'child', 'adult'] as const;
@@ -11,6 +11,7 @@ const YOUNGEST_FIRST = ['baby', 'child', 'adult'] as const;
 /** No age is chosen beforehand: an adult's abdominal thrusts would injure a baby. */
 export function ChokingAgeScreen({ navigation }: ScreenProps<'ChokingAge'>): ReactElement {
   const { t } = useI18n();
+  const short = useShortScreen();
   return (
     <EmergencyPage title={t('emergency.whoIsChoking')}>
       {YOUNGEST_FIRST.map((age) => (
@@ -19,7 +20,11 @@ export function ChokingAgeScreen({ navigation }: ScreenProps<'ChokingAge'>): Rea
           onPress={() => navigation.navigate('EmergencyCard', { cardId: `choking-${age}` })}
           style={styles.choice}
         >
-          <Picture decorative id={`emergency-age-${age}`} style={styles.picture} />
+          <Picture
+            decorative
+            id={`emergency-age-${age}`}
+            style={{ width: short ? '48%' : '58%' }}
+          />
           <View style={styles.texts}>
             <AppText variant="hero">{t(`cpr.${age}`)}</AppText>
             <AppText variant="control" color="textSecondary">
@@ -42,6 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  picture: { width: '58%' },
   texts: { flex: 1 },
 });

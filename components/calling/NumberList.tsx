@@ -31,7 +31,7 @@ export function NumberList(): ReactElement {
               {number}
             </AppText>
             <View style={styles.texts}>
-              <AppText variant="button">{t(`calling.name${number}`)}</AppText>
+              <AppText variant="heading">{t(`calling.name${number}`)}</AppText>
               <AppText variant="caption">{t(`calling.use${number}`)}</AppText>
             </View>
             <Icon name={number === SMS_NUMBER ? 'chatbubble' : 'call'} color="emergencyDark" />

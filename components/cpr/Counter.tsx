@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, colors, radii, spacing, useShortScreen } from '@/components/ui';
+import { AppText, colors, radii, spacing, useLargeText, useShortScreen } from '@/components/ui';
 import { useBeat } from '@/src/cpr/BeatProvider';
 import { RHYTHMS, type Rhythm } from '@/src/cpr/rhythm';
 import { useI18n } from '@/src/i18n/I18nProvider';
@@ -10,7 +10,8 @@ import { Pulse } from './Pulse';
 export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
   const { t } = useI18n();
   const { phase, count, cycle } = useBeat();
-  const size = useShortScreen() ? 144 : 184;
+  const largeText = useLargeText();
+  const size = useShortScreen() && !largeText ? 144 : 176;
   const breathing = phase === 'breathing';
   const { compressions, breathsMs } = RHYTHMS[rhythm];
   return (
@@ -20,7 +21,7 @@ export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
         style={[styles.disc, { width: size, height: size }, breathing && styles.breathing]}
       >
         {breathing ? (
-          <AppText variant="instruction" color="white" centered style={styles.blow}>
+          <AppText variant="hero" color="white" centered style={styles.blow}>
             {t('cpr.blow')}
           </AppText>
         ) : (

@@ -26,7 +26,7 @@ export function GestureRow({ gesture, cue }: { gesture: Gesture; cue?: string })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  picture: { width: '38%' },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  picture: { alignSelf: 'flex-start', width: '38%' },
+  texts: { flex: 1, justifyContent: 'center', gap: 2 },
 });

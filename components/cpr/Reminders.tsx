@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconLine, spacing, useShortScreen, type IconName } from '@/components/ui';
+import { IconLine, spacing, useLargeText, useShortScreen, type IconName } from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import type { TextKey } from '@/src/i18n/translator';
 
 export function Reminders({ lines }: { lines: { icon: IconName; text: TextKey }[] }): ReactElement {
   const { t } = useI18n();
   const short = useShortScreen();
+  const largeText = useLargeText();
   return (
     <View style={{ gap: short ? spacing.xs : spacing.sm }}>
       {lines.map(({ icon, text }) => (
@@ -15,7 +16,7 @@ export function Reminders({ lines }: { lines: { icon: IconName; text: TextKey }[
           icon={icon}
           text={t(text)}
           color="white"
-          variant={short ? 'captionStrong' : 'strong'}
+          variant={short || largeText ? 'control' : 'strong'}
         />
       ))}
     </View>

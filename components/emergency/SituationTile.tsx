@@ -7,6 +7,7 @@ import {
   radii,
   spacing,
   Touchable,
+  useLargeText,
   useShortScreen,
   type IconName,
 } from '@/components/ui';
@@ -21,18 +22,22 @@ interface Props {
 }
 
 export function SituationTile({ icon, title, signs, urgent, onPress }: Props): ReactElement {
+  const largeText = useLargeText();
   const short = useShortScreen();
+  const tight = short && !largeText;
   const ink = urgent ? 'white' : 'text';
   return (
     <Touchable
       onPress={onPress}
       style={[styles.tile, short && styles.short, urgent && styles.urgent]}
     >
-      {!short && <Icon name={icon} size={32} color={urgent ? 'white' : 'emergencyDeep'} />}
-      <AppText variant={short ? 'control' : 'button'} color={ink}>
+      {!short && !largeText && (
+        <Icon name={icon} size={32} color={urgent ? 'white' : 'emergencyDeep'} />
+      )}
+      <AppText variant={tight ? 'control' : 'button'} color={ink}>
         {title}
       </AppText>
-      <AppText variant={short ? 'caption' : 'captionStrong'} color={ink}>
+      <AppText variant={tight ? 'caption' : 'control'} color={ink}>
         {signs}
       </AppText>
     </Touchable>

@@ -16,7 +16,7 @@ export function LevelCard(): ReactElement {
     <Touchable onPress={() => navigation.navigate('Levels')}>
       <Card>
         <View style={styles.line}>
-          <AppText variant="button">
+          <AppText variant="heading">
             {t('progress.level', { number: level.number, name: localize(level.name) })}
           </AppText>
           <AppText variant="caption" color="textSecondary">

@@ -45,7 +45,7 @@ function Prize({ icon, kind, name }: { icon: IconName; kind: string; name: strin
         <AppText variant="section" color="gold">
           {kind}
         </AppText>
-        <AppText variant="button" color="white">
+        <AppText variant="heading" color="white">
           {name}
         </AppText>
       </View>

@@ -15,7 +15,7 @@ export function Verdict({
   return (
     <Card>
       <IconLine
-        variant="button"
+        variant="heading"
         icon={correct ? 'checkmark-circle' : 'close-circle'}
         color={correct ? 'good' : 'emergencyDeep'}
         text={title}

@@ -6,6 +6,9 @@ import { Backdrop } from './Backdrop';
 import { colors, COLUMN_WIDTH, spacing } from './tokens';
 import { useBottomClearance } from './useBottomClearance';
 
+/** How much of the earlier content stays above what `revealsEnd` scrolls to. */
+const KEPT_IN_VIEW = 160;
+
 export interface FrameProps {
   title: string;
   night?: boolean;
@@ -37,18 +40,19 @@ export function Frame({
   const { top, left, right } = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   const clearance = useBottomClearance();
+  const contentHeight = useRef(0);
+
+  function followGrowth(_: number, height: number): void {
+    if (revealsEnd) scroller.current?.scrollTo({ y: contentHeight.current - KEPT_IN_VIEW });
+    contentHeight.current = height;
+  }
+
   return (
     <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {!night && <Backdrop />}
       <View style={[styles.column, styles.header]}>
         {headerStart ? <View style={styles.headerStart}>{headerStart}</View> : null}
-        <AppText
-          role="heading"
-          variant="bar"
-          color={night ? 'white' : 'text'}
-          numberOfLines={2}
-          style={styles.fill}
-        >
+        <AppText role="heading" variant="bar" color={night ? 'white' : 'text'} style={styles.fill}>
           {title}
         </AppText>
         {headerEnd}
@@ -57,7 +61,7 @@ export function Frame({
         <ScrollView
           key={contentKey}
           ref={scroller}
-          onContentSizeChange={() => revealsEnd && scroller.current?.scrollToEnd()}
+          onContentSizeChange={followGrowth}
           automaticallyAdjustKeyboardInsets
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

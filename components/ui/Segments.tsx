@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { colors, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 const LOOKS = {
   day: { track: 'muted', ink: 'textSecondary', chosenFill: 'primary', chosenInk: 'white' },
@@ -26,11 +27,12 @@ export function Segments<Value>({
   look = 'day',
 }: Props<Value>): ReactElement {
   const { track, ink, chosenFill, chosenInk } = LOOKS[look];
+  const wraps = useLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors[track] }]}
+      style={[styles.track, wraps && styles.wraps, { backgroundColor: colors[track] }]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -54,8 +56,10 @@ export function Segments<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.lg },
+  wraps: { flexWrap: 'wrap' },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.md,

@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           onClose={onClose}
           style={styles.sheet}
         >
-          <BottomSheetScrollView>
+          <BottomSheetScrollView key={title}>
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
               <View style={styles.header}>
                 <AppText role="heading" variant="title" style={styles.title}>

@@ -15,7 +15,7 @@ export function TextCard({
 }): ReactElement {
   return (
     <Card>
-      <IconLine icon={icon} text={title} variant="button" color="primaryDark" />
+      <IconLine icon={icon} text={title} variant="heading" color="primaryDark" />
       <AppText color="textSecondary">{text}</AppText>
     </Card>
   );
