@@ -121,8 +121,8 @@ export const anaphylaxis: Guide = {
       },
       imageAsset: 'anaphylaxis-position',
       imageDescription: {
-        fr: 'La personne est allongée sur le dos, les jambes surélevées sur un sac, le sauveteur à genoux près de sa tête.',
-        en: 'The person lies on their back with their legs raised on a bag, the rescuer kneeling by their head.',
+        fr: 'La personne est allongée sur le dos, les jambes surélevées sur un sac ; un médaillon la montre assise quand elle respire mal.',
+        en: 'The person lies on their back with their legs raised on a bag, and an inset shows them sitting up when breathless.',
       },
       links: [{ to: 'cpr' }, { to: 'guide', guideId: 'unconscious' }],
     },
@@ -137,8 +137,8 @@ export const anaphylaxis: Guide = {
       },
       imageAsset: 'anaphylaxis-second-pen',
       imageDescription: {
-        fr: 'Sous un chronomètre marquant 5 min, le sauveteur approche un second stylo de la cuisse, le premier posé au sol.',
-        en: 'Under a stopwatch showing 5 min, the rescuer brings a second pen to the thigh, with the first lying on the ground.',
+        fr: 'Près d’un chronomètre marquant 5 min, une main approche un second stylo de la cuisse, le premier posé au sol.',
+        en: 'Beside a stopwatch showing 5 min, a hand brings a second pen to the thigh, with the first lying on the ground.',
       },
     },
     {
@@ -152,8 +152,8 @@ export const anaphylaxis: Guide = {
       },
       imageAsset: 'anaphylaxis-avoid',
       imageDescription: {
-        fr: 'Geste barré : le sauveteur tire par les mains une personne couverte de plaques rouges pour la mettre debout.',
-        en: 'Struck through: the rescuer pulls a person covered in red patches to their feet by the hands.',
+        fr: 'Geste barré : une personne aux bras marqués de plaques rouges est debout et marche.',
+        en: 'Struck through: a person with red patches on their arms is up and walking.',
       },
     },
   ],

@@ -98,8 +98,8 @@ export const chestPain: Guide = {
       },
       imageAsset: 'chest-pain-medicine',
       imageDescription: {
-        fr: 'La personne assise montre son sac, d’où le sauveteur sort son médicament et son ordonnance.',
-        en: 'The seated person points to their bag, from which the rescuer takes their medicine and prescription.',
+        fr: 'Le sauveteur lit l’ordonnance de la personne assise et lui tend son médicament, sorti de son sac.',
+        en: 'The rescuer reads the seated person’s prescription and hands them their medicine, taken from their bag.',
       },
     },
     {
@@ -146,8 +146,8 @@ export const chestPain: Guide = {
       },
       imageAsset: 'chest-pain-avoid',
       imageDescription: {
-        fr: 'Geste barré : le sauveteur tend un comprimé à une personne qui marche en se tenant la poitrine.',
-        en: 'Struck through: the rescuer offers a tablet to a person who is walking and clutching their chest.',
+        fr: 'Geste barré : une main tend un comprimé à une personne qui se tient la poitrine.',
+        en: 'Struck through: a hand offers a tablet to a person clutching their chest.',
       },
     },
   ],

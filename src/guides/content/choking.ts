@@ -53,8 +53,8 @@ export const choking: Guide = {
       },
       imageAsset: 'choking-recognise',
       imageDescription: {
-        fr: 'Près d’une table de repas, une personne debout, bouche ouverte, porte les mains à sa gorge pendant que le sauveteur l’interroge.',
-        en: 'By a dining table, a standing person clutches their throat, mouth open, while the rescuer asks them a question.',
+        fr: 'Un homme debout, bouche ouverte, porte les deux mains à sa gorge pendant que le sauveteur l’interroge.',
+        en: 'A standing man clutches his throat with both hands, mouth open, while the rescuer asks him a question.',
       },
       links: [{ to: 'guide', guideId: 'choking-baby' }],
     },
@@ -144,8 +144,8 @@ export const choking: Guide = {
       },
       imageAsset: 'choking-collapse',
       imageDescription: {
-        fr: 'Près d’une chaise renversée, le sauveteur à genoux comprime la poitrine d’une personne allongée sur le dos.',
-        en: 'Next to an overturned chair, the kneeling rescuer pushes on the chest of a person lying on their back.',
+        fr: 'Le sauveteur à genoux comprime la poitrine de l’homme allongé sur le dos ; à côté, les numéros 15 et 112 et un défibrillateur.',
+        en: 'The kneeling rescuer pushes on the chest of the man lying on his back, next to the numbers 15 and 112 and a defibrillator.',
       },
       links: [
         { to: 'cpr', age: 'adult' },
