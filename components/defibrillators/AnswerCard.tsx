@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, spacing, Touchable, useShortScreen } from '@/components/ui';
+import {
+  AppText,
+  Card,
+  Icon,
+  spacing,
+  Touchable,
+  useLargeText,
+  useShortScreen,
+} from '@/components/ui';
 import type { Aed } from '@/src/defibrillators/aed';
 import type { RankedAed } from '@/src/defibrillators/recommend';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { AccessLines } from './AccessLines';
+import { AvailabilityPill } from './AvailabilityPill';
+import { Distance } from './Distance';
 import { RankPin } from './RankPin';
-import { Reach } from './Reach';
 import { WalkButton } from './WalkButton';
 
 interface Props {
@@ -16,11 +25,13 @@ interface Props {
   onOpen: (aed: Aed) => void;
 }
 
-/** A device to go to. The access notes, which can be long, come after the button. */
+/** A device to go to. Whatever could push the button off a small screen comes after it. */
 export function AnswerCard({ device, second, onOpen }: Props): ReactElement {
   const { t } = useI18n();
   const short = useShortScreen();
+  const largeText = useLargeText();
   const { aed, metres, availability } = device;
+  const pill = <AvailabilityPill availability={availability} />;
   return (
     <Card style={styles.stack}>
       {second && (
@@ -40,9 +51,11 @@ export function AnswerCard({ device, second, onOpen }: Props): ReactElement {
           </AppText>
           <Icon name="chevron-forward" size={18} />
         </View>
-        <Reach metres={metres} availability={availability} />
+        <Distance metres={metres} />
+        {!largeText && pill}
       </Touchable>
       <WalkButton to={aed} look={second ? 'secondary' : undefined} />
+      {largeText && pill}
       {!second && <AccessLines aed={aed} small />}
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pill, type IconName, type Tone } from '@/components/ui';
+import { Pill, Wrap, type IconName, type Tone } from '@/components/ui';
 import type { Availability } from '@/src/defibrillators/availability';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
@@ -13,5 +13,9 @@ export const AVAILABILITY_LOOKS: Record<Availability, { tone: Tone; icon: IconNa
 
 export function AvailabilityPill({ availability }: { availability: Availability }): ReactElement {
   const { t } = useI18n();
-  return <Pill label={t(`finder.${availability}`)} {...AVAILABILITY_LOOKS[availability]} />;
+  return (
+    <Wrap>
+      <Pill label={t(`finder.${availability}`)} {...AVAILABILITY_LOOKS[availability]} />
+    </Wrap>
+  );
 }

@@ -10,7 +10,8 @@ import { useNow } from '@/src/hooks/useNow';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { metresBetween } from '@/src/location/distance';
 import { AccessLines } from './AccessLines';
-import { Reach } from './Reach';
+import { AvailabilityPill } from './AvailabilityPill';
+import { Distance } from './Distance';
 import { WalkButton } from './WalkButton';
 
 const [MEDICAL_NUMBER] = VOICE_NUMBERS;
@@ -35,7 +36,8 @@ export function DeviceSheet({ aed, position, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={aed.name} onClose={onClose}>
-      <Reach metres={metresBetween(position, aed)} availability={availabilityAt(aed.hours, now)} />
+      <Distance metres={metresBetween(position, aed)} />
+      <AvailabilityPill availability={availabilityAt(aed.hours, now)} />
       <WalkButton to={aed} />
       <Section title={t('finder.access')}>
         <AccessLines aed={aed} />

@@ -65,7 +65,7 @@ export function FoundDevices({
       <MapPanel position={position} devices={shown} onOpen={onOpen} />
       {offers}
       <AppText role="heading" variant="captionStrong" color="nightTextSecondary">
-        {t('finder.within', { total: devices.length, radius })}
+        {t('finder.within', { count: devices.length, radius })}
       </AppText>
       <RowGroup>
         {shown.map((device) => (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { colors, IconLine, radii, spacing } from '@/components/ui';
 import { formatDistance } from '@/src/defibrillators/directions';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import type { Fix } from '@/src/services/location';
@@ -10,6 +11,7 @@ interface Props {
   approximate: boolean;
 }
 
+/** Slimmer than a `Notice`: it sits above the answer, which must stay in view. */
 export function PositionDoubts({ fix, old, approximate }: Props): ReactElement | null {
   const i18n = useI18n();
   const { t, formatTime } = i18n;
@@ -22,5 +24,14 @@ export function PositionDoubts({ fix, old, approximate }: Props): ReactElement |
         : t('finder.approximatePosition', { distance: formatDistance(fix.accuracy, i18n) }),
     );
   }
-  return doubts.length > 0 ? <Notice icon="locate-outline" text={doubts.join(' ')} /> : null;
+  if (doubts.length === 0) return null;
+  return (
+    <View style={styles.strip}>
+      <IconLine icon="locate-outline" text={doubts.join(' ')} color="review" variant="control" />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  strip: { padding: spacing.sm, borderRadius: radii.md, backgroundColor: colors.reviewTint },
+});

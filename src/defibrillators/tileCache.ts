@@ -45,7 +45,7 @@ export async function listStoredTiles(storage: Storage): Promise<CacheEntry[]> {
   return index.success ? index.output.filter(({ id }) => present.has(id)) : [];
 }
 
-/** Makes room before it writes, so that the cache is never over its size, even for a moment. */
+/** Makes room before it writes, as a full storage would refuse the write. */
 export async function storeTiles(
   storage: Storage,
   tiles: Tile[],

@@ -15,12 +15,12 @@ export const finder = defineStrings({
     switchedOffTextAndroid: 'Balayez l’écran depuis le haut, activez Localisation, puis réessayez.',
     noFixTitle: 'Position introuvable',
     noFixText: 'Le téléphone cherche encore. Il capte mieux dehors ou près d’une fenêtre.',
-    oldPosition: 'Position de %{time} : vous avez pu bouger depuis.',
+    oldPosition: 'Dernière position connue, à %{time}.',
     approximatePosition: 'Position approximative, à %{distance} près.',
     unknownAccuracy: 'Position peut-être approximative.',
     allowPrecise: 'Activer la position exacte',
 
-    searching: 'Recherche des défibrillateurs…',
+    searching: 'Recherche en cours…',
     noneTitle: 'Aucun défibrillateur recensé à proximité',
     noneText: 'Aucun n’est déclaré à moins de 10 km. Appelez le 15 et continuez le massage.',
     unreadableTitle: 'Liste indisponible',
@@ -33,7 +33,10 @@ export const finder = defineStrings({
     dataFromUpdating: 'Données du %{date}, mise à jour en cours…',
     allClosed: 'Tous sont probablement fermés à cette heure. Demandez au 15.',
     surer: 'Si la porte est fermée',
-    within: '%{total} à moins de %{radius}, à vol d’oiseau',
+    within: {
+      one: '1 appareil à moins de %{radius}, à vol d’oiseau',
+      other: '%{count} appareils à moins de %{radius}, à vol d’oiseau',
+    },
     showMore: 'En voir plus',
     source:
       'Source : Géo’DAE, ministère chargé de la Santé (data.gouv.fr), Licence Ouverte 2.0, données du %{date}.',
@@ -71,7 +74,7 @@ export const finder = defineStrings({
     keepAreaHint: '3 km autour du domicile ou du travail',
     areasTitle: 'Zones hors ligne',
     areasLead:
-      'Gardez les défibrillateurs à 3 km autour de vos lieux habituels, pour les trouver sans réseau. Maillon les actualise quand ils ont plus de deux semaines.',
+      'Gardez les défibrillateurs à 3 km autour de vos lieux habituels, pour les trouver sans réseau.',
     home: 'Domicile',
     work: 'Travail',
     keptStatus: 'Disponible hors ligne',
@@ -88,7 +91,7 @@ export const finder = defineStrings({
     storageUsed: '%{used} Mo sur %{most} Mo',
     storageEmpty: 'Rien n’est enregistré',
     storageText:
-      'Vos dernières recherches y restent aussi. Elles partent les premières quand la place manque.',
+      'Les zones de plus de deux semaines sont actualisées quand vous ouvrez Maillon. Vos dernières recherches sont gardées aussi, tant qu’il y a de la place.',
     storageFailed: 'Le stockage du téléphone ne répond pas.',
     erase: 'Effacer ces données',
     eraseTitle: 'Tout effacer ?',
@@ -110,12 +113,12 @@ export const finder = defineStrings({
       'Swipe down from the top of the screen, switch Location on, then retry.',
     noFixTitle: 'No position yet',
     noFixText: 'The phone is still trying. It does better outdoors or near a window.',
-    oldPosition: 'Position from %{time}: you may have moved since.',
+    oldPosition: 'Last known position, from %{time}.',
     approximatePosition: 'Approximate position, to within %{distance}.',
     unknownAccuracy: 'This position may be approximate.',
     allowPrecise: 'Allow precise location',
 
-    searching: 'Looking for defibrillators…',
+    searching: 'Searching nearby…',
     noneTitle: 'No defibrillator listed nearby',
     noneText: 'None is declared within 10 km. Call 15 and keep compressing.',
     unreadableTitle: 'The list couldn’t be loaded',
@@ -126,7 +129,10 @@ export const finder = defineStrings({
     dataFromUpdating: 'Data from %{date}, updating…',
     allClosed: 'All of them are probably closed at this hour. Ask 15.',
     surer: 'If the door is locked',
-    within: '%{total} within %{radius}, in a straight line',
+    within: {
+      one: '1 device within %{radius}, in a straight line',
+      other: '%{count} devices within %{radius}, in a straight line',
+    },
     showMore: 'Show more',
     source:
       'Source: Géo’DAE, French Ministry of Health (data.gouv.fr), Licence Ouverte 2.0, as of %{date}.',
@@ -164,7 +170,7 @@ export const finder = defineStrings({
     keepAreaHint: '3 km around home or work',
     areasTitle: 'Offline areas',
     areasLead:
-      'Keep the defibrillators within 3 km of your usual places, to find them with no network. Maillon refreshes them once they are two weeks old.',
+      'Keep the defibrillators within 3 km of your usual places, to find them with no network.',
     home: 'Home',
     work: 'Work',
     keptStatus: 'Available offline',
@@ -179,7 +185,8 @@ export const finder = defineStrings({
     storageTitle: 'On this phone',
     storageUsed: '%{used} MB of %{most} MB',
     storageEmpty: 'Nothing is stored',
-    storageText: 'Your latest searches stay here too. They go first when room runs out.',
+    storageText:
+      'Areas over two weeks old are refreshed when you open Maillon. Your latest searches are kept too, while there is room.',
     storageFailed: 'The phone’s storage isn’t answering.',
     erase: 'Erase this data',
     eraseTitle: 'Erase it all?',
