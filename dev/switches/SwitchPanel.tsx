@@ -57,7 +57,8 @@ export function SwitchPanel({ board }: { board: Switchboard }): ReactElement {
               </Section>
             ))}
             <AppText variant="caption">
-              A permission, no fix or the device’s own position shows once the finder is reopened.
+              Reopen the finder to see a permission, an old fix, no fix or the device’s own
+              position.
             </AppText>
             <Button label="Done" onPress={() => setOpen(false)} />
           </Card>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { searchAeds } from '@/src/defibrillators/search';
 import { downloadTile, readTilesAround } from '@/src/defibrillators/tiles';
 import { metresBetween } from '@/src/location/distance';
