@@ -27,11 +27,11 @@ export interface RecoveryFigure extends FrontFigure {
 export function recoveryPosition(person: Person, at: Point): RecoveryFigure {
   const size = builds[person.build].trunk / builds.man.trunk;
   const from = (dx: number, dy: number): Point => shift(at, dx * size, dy * size);
-  const body: FrontPose = { hips: from(0, -21), lean: -90, headTilt: -24, face: 'gasping' };
-  const underCheek = locate(frontFigure(person, body).onHead, [-17, 8]);
+  const body: FrontPose = { hips: from(0, -21), lean: -90, headTilt: -17, face: 'gasping' };
+  const underCheek = locate(frontFigure(person, body).onHead, [-17.5, 7]);
   const figure = frontFigure(person, {
     ...body,
-    leftArm: { elbow: from(-82, 24), to: from(-125, 23), hand: 'flat' },
+    leftArm: { elbow: from(-77, 25), to: from(-122, 24), hand: 'flat' },
     rightArm: { elbow: from(-59, -3), to: underCheek, hand: 'flat', angle: 176, flip: true },
     leftLeg: { to: from(112, -11), angle: 58, foot: 'left' },
     rightLeg: { knee: from(3, 17), to: from(58, 17), angle: 62, foot: 'left' },
@@ -47,7 +47,7 @@ export function recoveryPosition(person: Person, at: Point): RecoveryFigure {
     ...figure,
     all: [figure.body, leftArm, leftLeg, rightLeg, rightArm, head],
     floor: [
-      floorShadow(from(-6, 4), 330 * size, 104 * size),
+      floorShadow(from(-6, 8), 310 * size, 104 * size),
       contact(shift(underCheek, -16 * size, 0), left.shoulder, at, left.knee, left.ankle),
       contact(left.shoulder, left.elbow, shift(left.hand, -8 * size, 0)),
       contact(right.knee, right.ankle),
