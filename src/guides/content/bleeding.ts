@@ -48,8 +48,8 @@ export const bleeding: Guide = {
       },
       imageAsset: 'bleeding-press',
       imageDescription: {
-        fr: 'La main gantée du sauveteur appuie fort avec un linge sur l’avant-bras qui saigne d’une victime, manche relevée.',
-        en: 'The rescuer’s gloved hand presses a cloth hard onto a casualty’s bleeding forearm, with the sleeve pushed up.',
+        fr: 'La main gantée du sauveteur appuie fort avec un linge sur un avant-bras qui saigne, son autre main le soutenant.',
+        en: 'The rescuer’s gloved hand presses a cloth hard onto a bleeding forearm, while the other hand supports it.',
       },
       productIds: ['gloves'],
     },
@@ -94,8 +94,8 @@ export const bleeding: Guide = {
       },
       imageAsset: 'bleeding-tourniquet',
       imageDescription: {
-        fr: 'Gros plan sur un garrot serré autour d’un avant-bras, entre le coude et une plaie couverte d’un linge trempé de sang.',
-        en: 'Close-up of a tourniquet tightened round a forearm, between the elbow and a wound covered by a blood-soaked cloth.',
+        fr: 'Gros plan sur un garrot serré autour d’un avant-bras, 5 à 7 cm au-dessus de la plaie, sous le coude.',
+        en: 'Close-up of a tourniquet tightened round a forearm, between the elbow and the wound, 5 to 7 cm from the wound.',
       },
       productIds: ['tourniquet'],
       links: [{ to: 'guide', guideId: 'tourniquet' }],

@@ -58,8 +58,8 @@ export const burns: Guide = {
       },
       imageAsset: 'burns-cool',
       imageDescription: {
-        fr: 'Le sauveteur tient l’avant-bras rougi de la victime sous un robinet qui coule doucement, près de la mention 10–20 min.',
-        en: 'The rescuer holds the casualty’s reddened forearm under a gently running tap, beside the label 10–20 min.',
+        fr: 'La victime tient son avant-bras rougi sous un robinet qui coule doucement, près de la mention 10–20 min.',
+        en: 'The casualty holds a reddened forearm under a gently running tap, beside the label 10–20 min.',
       },
     },
     {
@@ -88,8 +88,8 @@ export const burns: Guide = {
       },
       imageAsset: 'burns-size',
       imageDescription: {
-        fr: 'Gros plan : une cloque sur un avant-bras est comparée à la paume ouverte de la victime, dont une moitié est hachurée.',
-        en: 'Close-up: a blister on a forearm is compared with the casualty’s open palm, half of which is shaded.',
+        fr: 'Les cloques d’un avant-bras sont comparées à la paume ouverte de la victime, dont une moitié est colorée en rouge.',
+        en: 'Blisters on a forearm are compared with the casualty’s open palm, half of which is shaded red.',
       },
     },
     {
@@ -103,8 +103,8 @@ export const burns: Guide = {
       },
       imageAsset: 'burns-call',
       imageDescription: {
-        fr: 'Le sauveteur appelle le 15 pendant que la victime, assise, garde sa jambe couverte de cloques sous une douchette.',
-        en: 'The rescuer calls 15 while the seated casualty keeps a blistered leg under a shower head.',
+        fr: 'Le sauveteur appelle le 15 tout en arrosant à la douchette la jambe couverte de cloques de la victime assise.',
+        en: 'The rescuer calls 15 while holding a shower head over the seated casualty’s blistered leg.',
       },
     },
     {
@@ -118,8 +118,8 @@ export const burns: Guide = {
       },
       imageAsset: 'burns-chemical',
       imageDescription: {
-        fr: 'Le sauveteur, ganté, retire la veste tachée de la victime debout sous une douche, près d’un bidon renversé.',
-        en: 'The gloved rescuer removes a stained jacket from the casualty standing under a shower, near an overturned container.',
+        fr: 'Le sauveteur, ganté, retire le tee-shirt taché de la victime debout sous une douche. En médaillon, un bidon renversé.',
+        en: 'The gloved rescuer removes a stained T-shirt from the casualty standing under a shower. An inset shows an overturned container.',
       },
       productIds: ['gloves'],
     },
@@ -134,8 +134,8 @@ export const burns: Guide = {
       },
       imageAsset: 'burns-cover',
       imageDescription: {
-        fr: 'Gros plan : près d’un robinet fermé, deux mains posent un pansement stérile sur une petite rougeur de l’avant-bras.',
-        en: 'Close-up: beside a closed tap, two hands lay a sterile dressing over a small red patch on a forearm.',
+        fr: 'Gros plan sur une main qui pose un pansement stérile sur une petite rougeur de l’avant-bras.',
+        en: 'Close-up of a hand laying a sterile dressing over a small red patch on a forearm.',
       },
       productIds: ['sterile-dressing'],
     },
@@ -150,8 +150,8 @@ export const burns: Guide = {
       },
       imageAsset: 'burns-avoid',
       imageDescription: {
-        fr: 'Autour d’un avant-bras portant une cloque, des glaçons, du beurre, un tube de dentifrice et une aiguille sont barrés.',
-        en: 'Around a blistered forearm, ice cubes, butter, a tube of toothpaste and a needle are struck through.',
+        fr: 'Au-dessus d’un avant-bras portant des cloques, des glaçons, du beurre, un tube de dentifrice et une aiguille sont barrés.',
+        en: 'Above a blistered forearm, ice cubes, butter, a tube of toothpaste and a needle are struck through.',
       },
     },
   ],

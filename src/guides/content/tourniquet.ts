@@ -141,8 +141,8 @@ export const tourniquet: Guide = {
       },
       imageAsset: 'tourniquet-watch',
       imageDescription: {
-        fr: 'Le sauveteur soulève un coin de la couverture d’une victime allongée pour regarder le garrot sur sa cuisse.',
-        en: 'The rescuer lifts a corner of the blanket covering a casualty to look at the tourniquet on their thigh.',
+        fr: 'Le sauveteur soulève le bord de la couverture d’une victime allongée pour regarder le garrot sur sa cuisse.',
+        en: 'The rescuer lifts the edge of the blanket covering a casualty to look at the tourniquet on their thigh.',
       },
       productIds: ['foil-blanket'],
     },

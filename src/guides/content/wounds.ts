@@ -76,8 +76,8 @@ export const wounds: Guide = {
       },
       imageAsset: 'wounds-press',
       imageDescription: {
-        fr: 'Gros plan : une main gantée appuie fort un linge sur un mollet qui saigne, sans objet planté.',
-        en: 'Close-up: a gloved hand presses a cloth hard onto a bleeding calf with nothing embedded in it.',
+        fr: 'Gros plan sur une main gantée qui appuie fort un linge sur une jambe qui saigne sous le genou, sans objet planté.',
+        en: 'Close-up of a gloved hand pressing a cloth hard onto a bleeding lower leg with nothing embedded in it.',
       },
       productIds: ['gloves'],
       links: [
@@ -96,8 +96,8 @@ export const wounds: Guide = {
       },
       imageAsset: 'wounds-position',
       imageDescription: {
-        fr: 'À gauche, une personne assise a une plaie découverte à la poitrine ; à droite, une autre, blessée au ventre, est allongée genoux pliés.',
-        en: 'On the left, a person sits with an uncovered chest wound; on the right, another with a belly wound lies with knees bent.',
+        fr: 'En haut, une personne assise a une plaie découverte à la poitrine. En bas, une autre, blessée au ventre, est allongée genoux pliés.',
+        en: 'At the top, a person sits with an uncovered chest wound. Below, another with a belly wound lies with knees bent.',
       },
     },
     {
@@ -174,8 +174,8 @@ export const wounds: Guide = {
       },
       imageAsset: 'wounds-avoid',
       imageDescription: {
-        fr: 'Geste barré : une main tire sur un éclat de verre planté dans un avant-bras.',
-        en: 'Struck through: a hand pulls at a shard of glass embedded in a forearm.',
+        fr: 'Geste barré : une main tire sur un gros clou planté dans une jambe.',
+        en: 'Struck through: a hand pulls at a large nail embedded in a leg.',
       },
     },
   ],
