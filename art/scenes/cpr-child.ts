@@ -49,7 +49,7 @@ function compressions(): Drawing {
 }
 
 function response(): Drawing {
-  return camera({ on: [196, 202], zoom: 1.62 }, [shakingShoulders(helper, boy), ball([290, 232])]);
+  return camera({ on: [196, 198], zoom: 1.6 }, [shakingShoulders(helper, boy), ball([290, 232])]);
 }
 
 function breathing(): Drawing {

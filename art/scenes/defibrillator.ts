@@ -39,7 +39,7 @@ import {
 } from '../kit';
 import { twoHanded } from './parts/compressions';
 import {
-  adultPads,
+  padsOnWoman,
   device,
   openShirt,
   powerButton,
@@ -91,7 +91,7 @@ function pads(): Drawing {
     scale: 2.66,
     rightArm: { elbow: [342, 192], to: [450, 226] },
   });
-  const { upper, lower, slippedStrap } = adultPads(patient);
+  const { upper, lower, slippedStrap } = padsOnWoman(patient);
   const machine: Placement = { at: [44, 236], scale: 1 };
   return [
     halo(),
@@ -159,7 +159,7 @@ function resume(): Drawing {
   return [
     camera({ on: [202, 198], zoom: 1.48 }, [
       floorShadow([200, 246], 270, 84),
-      clip(box([200, 125], WIDTH, 250), pressing.behind),
+      clip(box([200, 115], WIDTH, 230), pressing.behind),
       patient.all,
       pressing.inFront,
     ]),
@@ -171,7 +171,7 @@ function resume(): Drawing {
 
 function avoid(): Drawing {
   const patient = bareTorso(woman, { hips: [200, 304] });
-  const { upper, lower, slippedStrap } = adultPads(patient);
+  const { upper, lower, slippedStrap } = padsOnWoman(patient);
   const peeled = shift(lower.at, 50, -50);
   return [
     inset({ at: CENTRE, radius: 132, on: [216, 150], zoom: 0.94 }, [

@@ -1,14 +1,13 @@
 import {
   arrow,
   bareTorso,
-  between,
   cable,
   camera,
-  capsule,
   casualty,
   CENTRE,
   colours,
-  dashed,
+  ellipse,
+  fill,
   forbidden,
   inset,
   label,
@@ -16,15 +15,12 @@ import {
   lying,
   pad,
   pain,
-  phoning,
-  rescuer,
   shade,
   shape,
   shift,
   sideFigure,
   sittingOnFloor,
   sittingOnHeels,
-  standing,
   stopwatch,
   type Drawing,
   type Placement,
@@ -34,69 +30,10 @@ import {
 import { airwayCloseUp, checkingBreathing } from './parts/airway';
 import { twoHanded } from './parts/compressions';
 import { device, openShirt, wipingChest } from './parts/defibrillation';
-import { bank, drips, lifebuoy, openWater, puddle, shore } from './parts/waterside';
+import { recoveryPosition } from './parts/recoveryPosition';
+import { drips, drowningCast, lifebuoy, puddle, shore } from './parts/waterside';
 
-const helper = rescuer('claire');
-const man = casualty('karim', { shorts: true, barefoot: true });
-
-function call(): Drawing {
-  const caller = phoning(helper, {
-    ...standing(helper, { at: [70, 214], scale: 0.84 }),
-    farArm: { to: [146, 108], hand: 'point' },
-  });
-  const swimmer = sideFigure(man, {
-    hips: [310, 318],
-    facing: 'left',
-    scale: 0.9,
-    headTilt: -42,
-    face: 'distress',
-    nearArm: { to: [262, 244], hand: 'open' },
-    farArm: { to: [268, 220], hand: 'open' },
-  });
-  return [
-    swimmer.all,
-    openWater(),
-    bank(140),
-    caller.all,
-    dashed('M156,114 L296,202'),
-    label([256, 48], '18', { size: 28 }),
-    label([340, 48], '112', { size: 28 }),
-  ];
-}
-
-function reachOut(): Drawing {
-  const onPole = (share: number): Point => between([84, 144], [306, 210], share);
-  const holder = sideFigure(helper, {
-    ...sittingOnHeels(helper, { at: [56, 214], scale: 1.12 }),
-    lean: 14,
-    face: 'speaking',
-    nearArm: { to: onPole(0.14), hand: 'fist' },
-    farArm: { to: onPole(0.28), hand: 'fist' },
-  });
-  const swimmer = sideFigure(man, {
-    hips: [366, 298],
-    facing: 'left',
-    lean: 18,
-    scale: 1.05,
-    headTilt: -28,
-    face: 'distress',
-    nearArm: { to: onPole(0.93), hand: 'fist' },
-    farArm: { to: onPole(0.8), hand: 'fist' },
-  });
-  return [
-    swimmer.farArm,
-    swimmer.core,
-    holder.farArm,
-    shape(capsule(onPole(0), 2.6, onPole(1), 2.6), colours.wood),
-    swimmer.nearArm,
-    openWater(),
-    bank(150),
-    holder.core,
-    holder.nearArm,
-    lifebuoy({ at: [266, 92], rotate: 20, scale: 1.25 }),
-    arrow([140, 72], [226, 70], { bow: 14, width: 5 }),
-  ];
-}
+const { helper, man } = drowningCast;
 
 function breathing(): Drawing {
   return [
@@ -150,6 +87,34 @@ function dryChest(): Drawing {
     arrow([120, 256], [180, 256], { bothWays: true }),
     spots.map((at) => [cable(at, machine.at, 0), pad({ at, scale: 2.3 })]),
     device(machine),
+  ];
+}
+
+function onSide(): Drawing {
+  const patient = recoveryPosition(man, [206, 240]);
+  const watcher = sideFigure(helper, {
+    ...sittingOnHeels(helper, { at: [224, 208], facing: 'left' }),
+    lean: 44,
+    face: 'worried',
+    headTilt: -6,
+    nearArm: { to: shift(patient.right.shoulder, 12, -4), hand: 'flat' },
+    farArm: { to: [186, 190] },
+  });
+  return [
+    shore(64, 124),
+    camera({ on: [202, 182], zoom: 1.34 }, [
+      fill(ellipse([200, 234], 152, 54), colours.wood, 0.25),
+      watcher.farArm,
+      watcher.core,
+      patient.all,
+      watcher.nearArm,
+    ]),
+    lifebuoy({ at: [346, 146] }),
+    drips([
+      [162, 198],
+      [160, 256],
+      [316, 252],
+    ]),
   ];
 }
 
@@ -221,7 +186,7 @@ function avoid(): Drawing {
   return [
     inset({ at: CENTRE, radius: 132, on: CENTRE }, [
       shore(70, 126),
-      camera({ on: [186, 206], zoom: 1.16 }, [
+      camera({ on: [180, 208], zoom: 1.12 }, [
         puddle([190, 260], 260, 30),
         slapper.farArm,
         slapper.core,
@@ -243,11 +208,10 @@ function avoid(): Drawing {
 }
 
 export const scenes: Scenes = {
-  'drowning-call': call,
-  'drowning-reach': reachOut,
   'drowning-breathing': breathing,
   'drowning-compress': compress,
   'drowning-dry-chest': dryChest,
+  'drowning-side': onSide,
   'drowning-warm': warm,
   'drowning-avoid': avoid,
 };

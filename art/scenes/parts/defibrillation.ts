@@ -6,10 +6,13 @@ import {
   circle,
   colours,
   contour,
+  curve,
   defibrillator,
   drop,
+  fill,
   forearm,
   frontFigure,
+  line,
   locate,
   pad,
   place,
@@ -54,22 +57,22 @@ export function switchingOn(person: Person, placement: Placement): Drawing {
   return [figure.farArm, figure.core, device(placement), figure.nearArm];
 }
 
-/** Both pads of an adult. A woman's lie on bare skin, clear of her bra, whose strap is slipped off. */
-export function adultPads(figure: FrontFigure): {
+/** A woman's pads lie on bare skin, clear of her bra, whose right strap is slipped off. */
+export function padsOnWoman(figure: FrontFigure): {
   upper: Placement;
   lower: Placement;
   slippedStrap: Drawing;
 } {
   const { on, rotate, scale, person } = figure;
   const { chest } = builds[person.build].width;
+  const shoulder = [on(-20.5, 1.1), on(-13.6, 1.146), on(-7, 1.19)];
   return {
     upper: { at: on(-chest * 0.52, 0.965), rotate: rotate + 90, scale: scale * 0.92 },
-    lower: { at: on(chest * 0.74, 0.53), rotate: rotate + 10, scale: scale * 0.92 },
-    slippedStrap: band(
-      `M${on(-chest * 0.634, 0.89)} L${on(-chest * 0.68, 1.13)}`,
-      person.skin,
-      2.3 * scale,
-    ),
+    lower: { at: on(chest * 0.77, 0.515), rotate: rotate + 10, scale: scale * 0.92 },
+    slippedStrap: [
+      fill(contour(shoulder, [on(-9, 0.89), on(-16, 0.89)]), person.skin),
+      line(curve(shoulder)),
+    ],
   };
 }
 
@@ -93,7 +96,7 @@ export function wiredUp(
       rightLeg: { foot: 'left' },
     },
   );
-  const { upper, lower, slippedStrap } = adultPads(figure);
+  const { upper, lower, slippedStrap } = padsOnWoman(figure);
   const body = [
     figure.body,
     figure.leftLeg,

@@ -16,12 +16,12 @@ export function shakingShoulders(helper: Person, person: Person): Drawing {
   const patient = lying(person, [130 + builds[person.build].trunk, 260]);
   const { shoulder } = patient.near;
   const figure = sideFigure(helper, {
-    ...sittingOnHeels(helper, { at: shift(shoulder, 74, -9), facing: 'left' }),
+    ...sittingOnHeels(helper, { at: shift(shoulder, 74, -14), facing: 'left' }),
     lean: 58,
     face: 'speaking',
     headTilt: -14,
-    nearArm: { to: shift(shoulder, 3, -2), hand: 'grip' },
-    farArm: { to: shift(shoulder, -9, -8), hand: 'grip' },
+    nearArm: { to: shift(shoulder, 7, 1), hand: 'grip', angle: 112 },
+    farArm: { to: shift(shoulder, 1, -6), hand: 'grip', angle: 100 },
   });
   return [
     floorShadow([200, 248], 275, 50),

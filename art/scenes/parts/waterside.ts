@@ -1,11 +1,13 @@
 import {
   band,
+  casualty,
   colours,
   drop,
   ellipse,
   fill,
   line,
   place,
+  rescuer,
   shape,
   type Drawing,
   type Placement,
@@ -14,6 +16,11 @@ import {
 
 const SAND = '#F3E6CB';
 const DEEP_WATER = '#38A5E0';
+
+export const drowningCast = {
+  helper: rescuer('claire'),
+  man: casualty('karim', { shorts: true, barefoot: true }),
+};
 
 const ripple = (at: Point): Drawing =>
   line(`M${at} q6,-6 12,0 q6,-6 12,0 q6,-6 12,0`, colours.white, 2);
