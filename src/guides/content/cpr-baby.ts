@@ -52,8 +52,8 @@ export const cprBaby: Guide = {
       },
       imageAsset: 'cpr-baby-response',
       imageDescription: {
-        fr: 'Le sauveteur parle à un bébé allongé, les yeux fermés, et lui touche doucement la main.',
-        en: 'The rescuer speaks to a baby lying with closed eyes and gently touches their hand.',
+        fr: 'Le sauveteur parle à un bébé allongé sur une table, les yeux fermés, et pose doucement la main sur lui.',
+        en: 'The rescuer speaks to a baby lying on a table with closed eyes and gently lays a hand on them.',
       },
       links: [{ to: 'guide', guideId: 'cpr-child' }],
     },
@@ -84,8 +84,8 @@ export const cprBaby: Guide = {
       },
       imageAsset: 'cpr-baby-call',
       imageDescription: {
-        fr: 'Le sauveteur se tient devant un bébé allongé sur une table, à côté d’un téléphone sur haut-parleur qui affiche le 15.',
-        en: 'The rescuer stands over a baby lying on a table, next to a phone that is on speaker and shows 15.',
+        fr: 'Le sauveteur masse un bébé allongé sur une table, à côté d’un téléphone sur haut-parleur, sous les numéros 15, 18 et 112.',
+        en: 'The rescuer gives compressions to a baby on a table, next to a phone on speaker, under the numbers 15, 18 and 112.',
       },
     },
     {
