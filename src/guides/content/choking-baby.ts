@@ -52,8 +52,8 @@ export const chokingBaby: Guide = {
       },
       imageAsset: 'choking-baby-recognise',
       imageDescription: {
-        fr: 'Un bébé assis parmi de petits jouets, bouche ouverte et lèvres bleutées, vers qui le sauveteur tend les bras.',
-        en: 'A baby sits among small toys with an open mouth and bluish lips, as the rescuer reaches out.',
+        fr: 'Un bébé est assis parmi des cubes et des perles, les yeux écarquillés, la bouche ouverte et les lèvres bleutées.',
+        en: 'A baby sits among blocks and beads with wide eyes, an open mouth and bluish lips.',
       },
     },
     {
@@ -143,8 +143,8 @@ export const chokingBaby: Guide = {
       },
       imageAsset: 'choking-baby-call',
       imageDescription: {
-        fr: 'Le sauveteur téléphone en tenant contre lui un bébé qui pleure, une petite bille au sol.',
-        en: 'The rescuer makes a call while holding a crying baby close, with a small bead on the floor.',
+        fr: 'Le sauveteur téléphone en tenant contre lui un bébé qui pleure, à côté des numéros 15 et 112.',
+        en: 'The rescuer makes a call while holding a crying baby close, beside the numbers 15 and 112.',
       },
     },
     {
