@@ -68,8 +68,8 @@ export const asthma: Guide = {
       },
       imageAsset: 'asthma-sit',
       imageDescription: {
-        fr: 'Loin d’un nuage de fumée, le sauveteur desserre le col d’une personne assise bien droite sur un banc.',
-        en: 'Well away from a cloud of smoke, the rescuer loosens the collar of a person sitting upright on a bench.',
+        fr: 'Loin d’un nuage de fumée, le sauveteur rassure une personne assise bien droite sur un banc, une main sur son épaule.',
+        en: 'Well away from a cloud of smoke, the rescuer reassures a person sitting upright on a bench, with a hand on their shoulder.',
       },
     },
     {
@@ -128,8 +128,8 @@ export const asthma: Guide = {
       },
       imageAsset: 'asthma-watch',
       imageDescription: {
-        fr: 'Accroupi face à la personne assise sur un banc, le sauveteur regarde sa poitrine monter et descendre.',
-        en: 'Crouching in front of the person on the bench, the rescuer watches their chest rise and fall.',
+        fr: 'À genoux face à la personne assise sur un banc, le sauveteur regarde sa poitrine monter et descendre.',
+        en: 'Kneeling in front of the person on the bench, the rescuer watches their chest rise and fall.',
       },
       links: [{ to: 'cpr' }],
     },
