@@ -30,7 +30,7 @@ const brows = {
 
 /** From the front around the lips' centre; in profile around the point where they meet. */
 const mouths = {
-  level: { front: lips('M-3.4,0 Q0,1 3.4,0'), side: lips('M0,0 Q-2,0.5 -4,0.1') },
+  level: { front: lips('M-3.2,0.5 Q0,0.1 3.2,0.5'), side: lips('M0,0 Q-2,0.1 -4,0.6') },
   smile: { front: lips('M-4.4,-0.7 Q0,3.2 4.4,-0.7'), side: lips('M0,0 Q-3,0.6 -5,-1.5') },
   down: { front: lips('M-3.6,1.2 Q0,-1.2 3.6,1.2'), side: lips('M0,0 Q-2.5,-0.3 -4.3,1.4') },
   lopsided: { front: lips('M-4.6,-1.2 C-1,1.2 2,-0.6 5,3.6'), side: lips('M0,0 Q-3,0 -4.3,2.6') },

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -10,6 +11,8 @@ import { durations } from '@/components/ui';
 
 const PRESSED_SCALE = 0.88;
 const PRESS_MS = 50;
+/** The pulse is the rhythm itself for someone who can't hear it. */
+const reduceMotion = ReduceMotion.Never;
 
 interface Props {
   /** It pulses each time that this changes. */
@@ -23,8 +26,9 @@ export function Pulse({ count, style, children }: Props): ReactElement {
   useEffect(() => {
     scale.set(
       withSequence(
-        withTiming(PRESSED_SCALE, { duration: PRESS_MS }),
-        withTiming(1, { duration: durations.slow }),
+        reduceMotion,
+        withTiming(PRESSED_SCALE, { duration: PRESS_MS, reduceMotion }),
+        withTiming(1, { duration: durations.slow, reduceMotion }),
       ),
     );
   }, [count, scale]);
