@@ -15,7 +15,7 @@ export const privacy = defineStrings({
       'La carte vient d’Apple sur iPhone et de Google sur Android : ils voient la zone affichée, qui est autour de vous. « Y aller à pied » transmet la position du défibrillateur à votre application de plans, jamais la vôtre.',
     shopTitle: 'Boutique',
     shopText:
-      'La liste des produits vient du même catalogue, et vos recherches restent sur le téléphone. Les photos viennent du vendeur, qui voit votre adresse IP. Une commande se fait sur son site, selon ses propres règles.',
+      'La liste des produits est demandée au même catalogue quand vous ouvrez la boutique ou un guide qui en recommande un. Vos recherches restent sur le téléphone. Le vendeur voit votre adresse IP et les photos affichées. Une commande se fait sur son site, avec ses propres règles et cookies, sans votre position.',
     callsTitle: 'Appels, SMS et voix',
     callsText:
       'Les appels et les SMS passent par votre téléphone, qui peut de lui-même vous localiser pour les secours. Maillon n’ajoute votre position à un SMS au 114 que si vous le demandez. Les textes lus à voix haute sont confiés à la synthèse vocale du téléphone.',
@@ -34,7 +34,7 @@ export const privacy = defineStrings({
       'The map comes from Apple on iPhone and Google on Android: they see the area on screen, which is around you. “Walk there” hands the defibrillator’s position to your maps app, never yours.',
     shopTitle: 'Shop',
     shopText:
-      'The product list comes from the same catalog, and your searches stay on the phone. Photos come from the seller, who sees your IP address. An order is placed on the seller’s site, under its own rules.',
+      'The product list is fetched from the same catalog when you open the shop or a guide that recommends a product. Your searches stay on the phone. The seller sees your IP address and which photos are shown. An order is placed on the seller’s site, with its own rules and cookies, and without your position.',
     callsTitle: 'Calls, texts and voice',
     callsText:
       'Calls and texts go through your phone, which may itself locate you for the emergency services. Maillon adds your position to a text to 114 only if you ask. What is read aloud is handed to the phone’s speech engine.',
