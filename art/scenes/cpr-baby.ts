@@ -29,7 +29,7 @@ import {
   type SidePose,
 } from '../kit';
 import { airwayHands, lyingBaby, table } from './parts/baby-lying';
-import { thumbsFromAbove, thumbsInProfile, WRIST_IN_PROFILE } from './parts/baby-thumbs';
+import { thumbsFromAbove, thumbsInProfile } from './parts/baby-thumbs';
 
 const awa = rescuer('awa');
 const noah = casualty('noah');
@@ -66,11 +66,11 @@ function overAirway(
 ): Drawing {
   const { onHead, onChin } = airwayHands(baby);
   const helper = frontFigure(awa, {
-    hips: [-50, 4],
-    foreshorten: 0.68,
+    hips: [-47, 4],
+    foreshorten: 0.74,
     ...head,
-    leftArm: { ...onHead, elbow: [-99, -22] },
-    rightArm: { ...onChin, elbow: [4, -36] },
+    leftArm: { ...onHead, elbow: [-98, -20] },
+    rightArm: { ...onChin, elbow: [13, -38] },
   });
   return [helper.core, table(-106, 50), baby.all, helper.leftArm, helper.rightArm, helper.head];
 }

@@ -18,6 +18,7 @@ import {
   phoning,
   place,
   rescuer,
+  shift,
   sound,
   towards,
   type Drawing,

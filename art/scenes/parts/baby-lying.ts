@@ -33,7 +33,7 @@ type HandPose = ArmPose & { to: Point };
 /** A hand steadies the top of the head, and one fingertip lifts the bone of the chin. */
 export const airwayHands = ({ at }: SideFigure): Record<'onHead' | 'onChin', HandPose> => ({
   onHead: { to: shift(at.crown, 1.5, -1), hand: 'edge', angle: -40 },
-  onChin: { to: shift(at.chin, 0.5, -0.5), hand: 'point', angle: 146 },
+  onChin: { to: shift(at.chin, 0.5, -0.5), hand: 'point', angle: 156 },
 });
 
 /** A table in profile, with its top along y = 0. */

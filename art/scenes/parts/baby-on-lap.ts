@@ -59,7 +59,7 @@ export function faceDown(freeArm: ArmPose): Drawing {
   const baby = faceDownBaby;
   const { chin } = baby.at;
   const thumb = shape(
-    openCapsule(shift(chin, 10, 2), 2.4, shift(chin, -2, -3.5), 1.8),
+    openCapsule(shift(chin, 6, 0.5), 2.4, shift(chin, -2, -3.5), 1.8),
     father.skin,
   );
   const helper = seated({
@@ -81,10 +81,10 @@ export function faceDown(freeArm: ArmPose): Drawing {
 }
 
 export function backBlow(): Drawing {
-  const shoulderBlades = faceDownBaby.on(-8.4, 0.78);
+  const shoulderBlades = faceDownBaby.on(-8.4, 0.84);
   return [
     faceDown({ to: shoulderBlades, hand: 'heel', angle: 172, elbow: [-40, -62] }),
-    arrow(shift(shoulderBlades, -12, -42), shift(shoulderBlades, -3, -14), { width: 4 }),
+    arrow(shift(shoulderBlades, -14, -40), shift(shoulderBlades, -5, -12), { width: 4 }),
   ];
 }
 

@@ -76,7 +76,7 @@ export function thumbsInProfile(
   return {
     arms: {
       nearArm: { to: wrist, hand: 'hidden' },
-      farArm: { to: shift(wrist, -5, 0), hand: 'hidden' },
+      farArm: { to: shift(wrist, 0, 2), hand: 'hidden' },
     },
     hands: place(placement, [
       lowerThumb,
