@@ -50,8 +50,8 @@ const seated = (pose: Partial<SidePose> = {}): SideFigure =>
   });
 
 function holdingInhaler(): SideFigure {
-  const woman = seated({ face: 'worried', nearArm: { to: [44, -86], hand: 'grip', angle: -8 } });
-  const held = inhaler({ at: shift(woman.near.hand, 17, -12), scale: 0.6, rotate: 180 });
+  const woman = seated({ face: 'worried', nearArm: { to: [44, -94], hand: 'grip', angle: -8 } });
+  const held = inhaler({ at: shift(woman.near.hand, 17, 9), scale: 0.6, mirror: true });
   return { ...woman, all: [seat, woman.farArm, woman.core, held, woman.nearArm] };
 }
 
@@ -136,7 +136,7 @@ function inhale(): Drawing {
 function call(): Drawing {
   const helper = phoning(omar, standing(omar, { at: [122, 0], facing: 'left' }));
   return [
-    camera({ on: [56, -146], zoom: 1.34 }, [holdingInhaler().all, helper.all]),
+    camera({ on: [56, -149], zoom: 1.32 }, [holdingInhaler().all, helper.all]),
     label([170, 48], '15', { size: 32 }),
   ];
 }
@@ -173,7 +173,7 @@ function avoid(): Drawing {
     ...standing(omar, { at: [44, -4], facing: 'left' }),
     lean: 52,
     headTilt: -14,
-    nearArm: { to: woman.on(1, 0.86), hand: 'grip' },
+    nearArm: { to: woman.on(-2, 0.98), hand: 'grip' },
   });
   const pushing = place({ at: [0, 0], mirror: true }, [
     helper.core,

@@ -86,8 +86,8 @@ function breathing(): Drawing {
         face: 'worried',
       }),
     ]),
-    stopwatch({ at: [335, 62], scale: 1.2 }),
-    label([335, 118], '≤ 10 s', { size: 20 }),
+    stopwatch({ at: [252, 58], scale: 1.2 }),
+    label([340, 58], '≤ 10 s', { size: 22 }),
   ];
 }
 
@@ -167,17 +167,17 @@ function keepGoing(): Drawing {
 function avoid(): Drawing {
   const baby = lyingBaby(noah, { headTilt: -52, lean: -80 });
   const hand = forearm(awa, {
-    from: [20, -62],
-    to: shift(baby.at.chin, -1, 2),
-    hand: 'twoFingers',
+    from: [-108, -38],
+    to: shift(baby.at.forehead, -9, 0),
+    hand: 'flat',
   });
   return [
-    inset({ at: [200, 150], radius: 132, on: [-26, -31], zoom: 2.7 }, [
+    inset({ at: [200, 150], radius: 132, on: [-42, -27], zoom: 3 }, [
       table(-106, 50),
       baby.all,
       hand,
     ]),
-    arrow([134, 142], [96, 184], { bow: -10 }),
+    arrow([160, 138], [112, 140], { bow: -12 }),
     forbidden(),
   ];
 }

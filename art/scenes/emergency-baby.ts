@@ -31,7 +31,7 @@ function age(): Drawing {
   });
   const baby = sideFigure(casualty('maya'), {
     facing: 'left',
-    hips: [27, -46],
+    hips: [27, -44],
     lean: -82,
     scale: 0.85,
     nearArm: { to: [38, -58], bend: 'down' },

@@ -94,8 +94,8 @@ function quiz(): Drawing {
     lean: -3,
     face: 'smile',
     headTilt: 8,
-    leftArm: { elbow: [-45, -93], to: [-51, -131], hand: 'open', flip: true },
-    rightArm: { elbow: [39, -95], to: [45, -133], hand: 'open', flip: true },
+    leftArm: { elbow: [-45, -93], to: [-51, -131], hand: 'fist' },
+    rightArm: { elbow: [39, -95], to: [45, -133], hand: 'fist' },
   });
   return [
     halo([200, 160], 140),
