@@ -193,7 +193,7 @@ function avoid(): Drawing {
       reachingIn(claire, [62, -34], { to: [2, -18], hand: 'pinch', flip: true }),
     ]),
     arrow([168, 124], [168, 62], { width: 7 }),
-    forbidden([164, 162], 128),
+    forbidden([160, 166], 124),
   ];
 }
 

@@ -43,7 +43,7 @@ const underTheTap = (): Drawing => [redness({ at: [0, 0] }), stream([0, -25], [0
 
 function cool(): Drawing {
   return [
-    camera({ on: [14, -28], zoom: 2.35 }, [
+    camera({ on: [14, -30], zoom: 2.25 }, [
       sink(),
       holdingArmOut(claire, { headTilt: 12 }).all,
       underTheTap(),
@@ -55,7 +55,7 @@ function cool(): Drawing {
 
 function jewellery(): Drawing {
   return [
-    camera({ on: [10, -2], zoom: 3.2 }, [
+    camera({ on: [10, -3], zoom: 3.3 }, [
       band('M0,-28 V-32 Q0,-39 8,-39 H90', colours.ink, 6),
       band('M0,-28 V-32 Q0,-39 8,-39 H90', colours.paleGrey, 5.2),
       shape(box([0, -27], 7, 3, 1), colours.grey),
@@ -72,7 +72,7 @@ function jewellery(): Drawing {
 function size(): Drawing {
   const halfPalm = 'M-5.6,-4.6 Q-3,-5.8 0,-5.8 V6.8 H-3.6 Q-6,2 -5.6,-4.6Z';
   return [
-    camera({ on: [10, -33], zoom: 2.7 }, [
+    camera({ on: [12, -38], zoom: 2.65 }, [
       holdingArmOut(claire).all,
       blisters({ at: [-3, 0], scale: 1.1 }),
     ]),
@@ -82,7 +82,7 @@ function size(): Drawing {
       fill(halfPalm, colours.red, 0.6),
       line(halfPalm, colours.red, 2),
     ]),
-    dashed('M168,226 L268,132', colours.red, 2.4),
+    dashed('M164,238 L268,132', colours.red, 2.4),
     label([164, 140], '1/2', { size: 26 }),
   ];
 }
@@ -94,6 +94,7 @@ function call(): Drawing {
     face: 'pain',
     nearLeg: { to: [94, -14], angle: -30 },
     nearArm: { to: [28, -68], hand: 'edge' },
+    farArm: { to: [34, -72], hand: 'edge' },
   });
   const burn = along(woman.near.knee, woman.near.ankle, 0.36);
   const helper = phoning(omar, {
@@ -102,12 +103,12 @@ function call(): Drawing {
     farArm: { to: [98, -95], hand: 'fist' },
   });
   return [
-    camera({ on: [100, -92], zoom: 1.42 }, [
+    camera({ on: [100, -96], zoom: 1.34 }, [
       floorShadow([100, 0], 272, 18),
       puddle([78, 0], 80, 10),
       chair({ at: [0, 0] }),
       woman.all,
-      band('M102,-96 C132,-100 112,-14 250,-24', colours.grey, 2.6),
+      band('M102,-96 C132,-100 112,-14 256,-24', colours.grey, 2.6),
       band('M80,-92 L106,-97', colours.slate, 6),
       shower({ at: [76, -86], rotate: 14 }, 50),
       blisters({ ...burn, scale: 1.6 }),
@@ -122,7 +123,7 @@ function chemical(): Drawing {
   const man = frontFigure(karim, {
     ...standingFront(karim, { at: [0, 0] }),
     face: 'pain',
-    rightArm: { to: [70, -150] },
+    rightArm: { elbow: [46, -155], to: [68, -150], hand: 'hidden' },
   });
   const gloved = { ...omar, gloves: GLOVES, sleeves: 'long' } as const;
   const helper = sideFigure(gloved, {
@@ -151,7 +152,7 @@ function chemical(): Drawing {
       helper.all,
       arrow([56, -90], [122, -90], { width: 5 }),
     ]),
-    inset({ at: [52, 52], radius: 42, on: [10, -13], zoom: 1 }, spiltCan({ at: [0, 0] })),
+    inset({ at: [52, 52], radius: 42, on: [13, -13], zoom: 0.92 }, spiltCan({ at: [0, 0] })),
   ];
 }
 

@@ -13,6 +13,7 @@ import {
   floorShadow,
   forbidden,
   frontFigure,
+  inset,
   kneelingFront,
   label,
   line,
@@ -200,7 +201,7 @@ function watch(): Drawing {
     helper.leftArm,
     helper.rightArm,
     arrow([296, 216], [296, 184], { width: 4.5 }),
-    inset({ at: [120, 144], radius: 44, on: shift(inProfile.tie.at, 6, 0), zoom: 1.9 }, thigh),
+    inset({ at: [118, 140], radius: 46, on: shift(inProfile.tie.at, 6, 0), zoom: 1.9 }, thigh),
   ]);
 }
 
@@ -208,12 +209,11 @@ function avoid(): Drawing {
   return [
     thighCloseUp([
       trickle({ at: [15, 1], scale: 0.8 }),
-      drop({ at: [14, 16], scale: 0.45 }),
       clothTurn({ at: [0, 0] }),
-      clothEnd('M0,-4 C12,-6 0,-20 14,-18 M0,4 C-12,2 -4,18 -16,16'),
-      rod({ at: [-1, 24], rotate: -20, scale: 0.85 }),
-      reachingIn(awa, [-52, 56], { to: [-15, 16], hand: 'pinch', flip: true }),
-      reachingIn(awa, [74, -8], { to: [13, -18], hand: 'pinch', flip: true }),
+      clothEnd('M0,-6 C8,-8 -2,-22 10,-21 M0,6 C-10,6 0,22 -12,22'),
+      rod({ at: [6, 27], rotate: -12, scale: 0.8 }),
+      reachingIn(awa, [-66, 44], { to: [-11, 21], hand: 'pinch', flip: true }),
+      reachingIn(awa, [74, -24], { to: [9, -21], hand: 'pinch', flip: true }),
     ]),
     forbidden([200, 158], 130),
   ];

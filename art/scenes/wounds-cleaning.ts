@@ -23,20 +23,20 @@ import { bitingTick, dog, plaster, soap, tickRemover } from './parts/woundProps'
 
 function bite(): Drawing {
   return [
-    camera({ on: [8, -33], zoom: 2.6 }, [
+    camera({ on: [14, -39], zoom: 2.45 }, [
       holdingArmOut(casualty('marc')).all,
       stream([0, -25], [0, 0]),
       toothMarks({ at: [0, 0], scale: 1.15 }),
       waterBottle({ at: [0, -25], rotate: -28 }),
-      reachingIn(rescuer('karim', { gloves: GLOVES }), [86, -100], {
+      reachingIn(rescuer('karim', { gloves: GLOVES }), [90, -104], {
         to: [25, -40],
         hand: 'grip',
         angle: 120,
         flip: true,
       }),
     ]),
-    floorShadow([338, 286], 104, 10),
-    dog({ at: [338, 286], scale: 1 }),
+    floorShadow([340, 286], 104, 10),
+    dog({ at: [340, 286], scale: 1 }),
     label([350, 150], '15', { size: 24 }),
   ];
 }

@@ -11,7 +11,6 @@ import {
   frontFigure,
   halo,
   inset,
-  kneeling,
   label,
   line,
   lying,
@@ -21,6 +20,7 @@ import {
   shift,
   sideFigure,
   sittingOnFloor,
+  sittingOnHeels,
   fill,
   type Drawing,
   type Scenes,
@@ -48,6 +48,7 @@ function bellyWound(): Drawing {
   const woman = lying(lina, [0, 0], {
     face: 'worried',
     nearArm: { elbow: [-30, 1], to: [12, 8], hand: 'edge' },
+    farArm: { elbow: [-40, -14], to: [-10, -14], hand: 'hidden' },
     nearLeg: { to: [62, -8], bend: 'up', angle: 0 },
     farLeg: { to: [72, -8], bend: 'up', angle: 0 },
   });
@@ -88,7 +89,7 @@ function press(): Drawing {
         flip: true,
       }),
     ]),
-    arrow([212, 44], [200, 136], { width: 11 }),
+    arrow([200, 40], [188, 132], { width: 11 }),
   ];
 }
 
@@ -98,13 +99,13 @@ function position(): Drawing {
     ...sittingOnFloor(henri, { at: [0, 0] }),
     lean: -4,
     face: 'worried',
-    nearArm: { elbow: [-12, -42], to: [4, -2], hand: 'edge', angle: 10 },
+    nearArm: { elbow: [-14, -42], to: [2, -2], hand: 'edge', angle: 10 },
     farLeg: { to: [109, -11] },
   });
   const seated = [
     man.core,
     man.nearArm,
-    woundThroughClothes(henri.skin, { at: man.on(9.5, 0.74), rotate: -80, scale: 0.85 }),
+    woundThroughClothes(henri.skin, { at: man.on(10.5, 0.74), rotate: -80, scale: 0.85 }),
   ];
   return [
     fill(box([200, 88], 384, 160, 16), colours.white),
@@ -124,14 +125,14 @@ function position(): Drawing {
 
 function call(): Drawing {
   const helper = phoning(karim, {
-    ...kneeling(karim, { at: [-20, -6], facing: 'left' }),
-    lean: 14,
-    headTilt: 10,
-    farArm: { to: [-46, -62] },
+    ...sittingOnHeels(karim, { at: [-190, 0] }),
+    lean: 24,
+    headTilt: 12,
+    farArm: { to: [-156, -28], hand: 'edge' },
   });
   return [
-    camera({ on: [-12, -86], zoom: 1.36 }, [
-      floorShadow([-12, -8], 240, 44),
+    camera({ on: [-64, -74], zoom: 1.18 }, [
+      floorShadow([-64, 2], 330, 32),
       helper.all,
       bellyWound(),
     ]),
@@ -156,8 +157,8 @@ function avoid(): Drawing {
         flip: true,
       }),
     ]),
-    arrow([200, 122], [214, 62], { width: 7 }),
-    forbidden([190, 154]),
+    arrow([204, 118], [218, 60], { width: 7 }),
+    forbidden([186, 156]),
   ];
 }
 

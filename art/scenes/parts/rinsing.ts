@@ -17,7 +17,7 @@ import {
 const { blue, grey, paleGrey, water, white } = colours;
 
 /** A tap whose spout opens at `at`, and whose pipe comes up from 44 lower and 44 to the right. */
-export const tap = (placement: Placement): Drawing =>
+const tap = (placement: Placement): Drawing =>
   place(placement, [
     shape(capsule([44, 36], 1.5, [54, 30], 1.3), grey),
     shape(

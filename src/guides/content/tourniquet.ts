@@ -53,7 +53,7 @@ export const tourniquet: Guide = {
       imageAsset: 'tourniquet-when',
       imageDescription: {
         fr: 'Le sauveteur saisit un garrot tandis que du sang coule encore sous son autre main, appuyée sur la cuisse d’une victime.',
-        en: 'The rescuer reaches for a tourniquet as blood still runs from under their other hand, pressed on a casualty’s thigh.',
+        en: 'The rescuer picks up a tourniquet as blood still runs from under their other hand, pressed on a casualty’s thigh.',
       },
       productIds: ['tourniquet'],
       links: [{ to: 'guide', guideId: 'bleeding' }],
