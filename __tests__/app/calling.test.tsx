@@ -42,10 +42,10 @@ test('the text to 114 holds no position, even once it is known', async () => {
   expect(smsText(phone)).not.toContain('48.8');
 });
 
-test('the position goes into the text when the user taps to add it', async () => {
+test('the position and its time go into the text when the user taps to add it', async () => {
   const phone = await openWhereAmI();
   await tap('Text 114 with my position');
-  expect(smsText(phone)).toContain('48.85840, 2.34700');
+  expect(smsText(phone)).toContain('14:30: 48.85840, 2.34700');
 });
 
 test.each([

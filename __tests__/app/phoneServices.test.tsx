@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { openURL } from 'expo-linking';
+import { requestForegroundPermissionsAsync } from 'expo-location';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { phoneServices } from '@/src/services/phoneServices';
@@ -16,6 +17,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-location', () => ({
+  hasServicesEnabledAsync: async () => true,
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
   createAudioPlayer: jest.fn(() => ({
@@ -103,4 +109,9 @@ test('the notification channel exists before permission is asked for', async () 
   const [channelMadeAt] = ExpoNotifications.setNotificationChannelAsync.mock.invocationCallOrder;
   const [askedAt] = ExpoNotifications.requestPermissionsAsync.mock.invocationCallOrder;
   expect(channelMadeAt).toBeLessThan(askedAt);
+});
+
+test('a location permission already granted is not requested again', async () => {
+  expect(await phoneServices.location.requestAccess()).toBe('granted');
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { colors, radii, spacing } from './tokens';
+import { useLargeText } from './useLargeText';
 
 interface Props {
   icon: IconName | 'spinner';
@@ -15,15 +16,18 @@ interface Props {
 
 /** A loading, empty, offline or error state. */
 export function StateMessage({ icon, title, text, children }: Props): ReactElement {
+  const hasRoomForIcon = !useLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.disc}>
-        {icon === 'spinner' ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <Icon name={icon} size={30} color="primary" />
-        )}
-      </View>
+      {hasRoomForIcon && (
+        <View style={styles.disc}>
+          {icon === 'spinner' ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : (
+            <Icon name={icon} size={30} color="primary" />
+          )}
+        </View>
+      )}
       <AppText role="heading" variant="title" centered>
         {title}
       </AppText>

@@ -21,12 +21,12 @@ export function spokenCoordinates(
 }
 
 /** The headings that 114 asks for, then the position if the user chose to add it. */
-export function smsBody({ t }: Translator, fix?: Fix): string {
+export function smsBody({ t, formatTime }: Translator, fix?: Fix): string {
   if (!fix) return t('calling.smsHeadings');
   const coordinates = `${fix.lat.toFixed(DECIMALS)}, ${fix.lon.toFixed(DECIMALS)}`;
   return [
     t('calling.smsHeadings'),
-    t('calling.smsPosition', { coordinates }),
+    t('calling.smsPosition', { coordinates, time: formatTime(new Date(fix.takenAt)) }),
     accuracyOf(fix, t),
   ].join('\n');
 }

@@ -35,8 +35,14 @@ async function accessBy(permission: () => Promise<{ granted: boolean }>): Promis
   return (await permission()).granted ? 'granted' : 'denied';
 }
 
+/** On Android a request can leave the app even when granted, which would pause a running beat. */
+async function askUnlessGranted(): Promise<{ granted: boolean }> {
+  const permission = await ExpoLocation.getForegroundPermissionsAsync();
+  return permission.granted ? permission : ExpoLocation.requestForegroundPermissionsAsync();
+}
+
 export const phoneLocation: Location = {
-  requestAccess: () => accessBy(ExpoLocation.requestForegroundPermissionsAsync),
+  requestAccess: () => accessBy(askUnlessGranted),
   checkAccess: () => accessBy(ExpoLocation.getForegroundPermissionsAsync),
   async lastKnown() {
     const position = await ExpoLocation.getLastKnownPositionAsync();

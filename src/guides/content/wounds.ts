@@ -79,7 +79,6 @@ export const wounds: Guide = {
         fr: 'Gros plan sur une main gantée qui appuie fort un linge sur une jambe qui saigne sous le genou, sans objet planté.',
         en: 'Close-up of a gloved hand pressing a cloth hard onto a bleeding lower leg with nothing embedded in it.',
       },
-      productIds: ['gloves'],
       links: [
         { to: 'guide', guideId: 'bleeding' },
         { to: 'guide', guideId: 'tourniquet' },

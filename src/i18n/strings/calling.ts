@@ -35,7 +35,7 @@ export const calling = defineStrings({
     accuracyUnknown: 'Précision inconnue',
     smsWithPosition: 'SMS au 114 avec ma position',
     smsHeadings: 'Adresse exacte (étage, code) : \nQui je suis : \nCe qui se passe : ',
-    smsPosition: 'Position GPS : %{coordinates}',
+    smsPosition: 'Position GPS à %{time} : %{coordinates}',
     cannotCall: 'L’appel n’a pas été lancé',
     cannotText: 'Le SMS ne s’est pas ouvert',
     useAnotherPhone:
@@ -76,7 +76,7 @@ export const calling = defineStrings({
     smsWithPosition: 'Text 114 with my position',
     smsHeadings:
       'Adresse / exact address (floor, door code): \nQui / who I am: \nQuoi / what is happening: ',
-    smsPosition: 'Position GPS: %{coordinates}',
+    smsPosition: 'GPS position at %{time}: %{coordinates}',
     cannotCall: 'The call was not placed',
     cannotText: 'The text message did not open',
     useAnotherPhone: 'If this device cannot do it, take another phone and use this number:',
