@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { createEmulatorCatalog } from '@/dev/emulatorCatalog';
+import { samplePhotoSource } from '@/dev/shop/sampleSeller';
 import { SampleShopView } from '@/dev/shop/SampleShopView';
 import { createSwitchboard } from '@/dev/switches/switchboard';
 import { phoneServices } from '@/src/services/phoneServices';
@@ -11,6 +12,7 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const services: Services = {
   ...phoneServices,
   catalog: createEmulatorCatalog(host),
+  photoSource: samplePhotoSource,
   WebView: SampleShopView,
 };
 

@@ -18,6 +18,10 @@ imitateTextSize(Number(query.text ?? 1));
 const services: Services = {
   ...createStandIns(),
   catalog: createEmulatorCatalog(location.hostname),
+  links: {
+    open: async (url) => console.info(`Opening ${url}`),
+    openSettings: async () => console.info('Opening the settings'),
+  },
   sound: createPhoneSound(),
   speech: phoneSpeech,
   storage: AsyncStorage,

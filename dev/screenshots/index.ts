@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
-import { chromium } from 'playwright-core';
 import * as v from 'valibot';
 import { LANGUAGES } from '@/src/i18n/language';
 import { createTranslator } from '@/src/i18n/translator';
+import { launchChromium } from './chromium';
 import { createVisitor } from './visitor';
 import { cprWalk } from './walks/cpr';
 import { emergencyWalk } from './walks/emergency';
@@ -44,9 +43,7 @@ async function main(): Promise<void> {
   const translator = createTranslator(v.parse(v.picklist(LANGUAGES), values.language));
   const folder = `screenshots/${values.device}-${values.language}-${values.text}`;
 
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({
       viewport,
