@@ -31,7 +31,7 @@ export function recoveryPosition(person: Person, at: Point): RecoveryFigure {
   const underCheek = locate(frontFigure(person, body).onHead, [-17.5, 7]);
   const figure = frontFigure(person, {
     ...body,
-    leftArm: { elbow: from(-77, 25), to: from(-122, 24), hand: 'flat' },
+    leftArm: { elbow: from(-77, 25), to: from(-122, 24), hand: 'flat', flip: true },
     rightArm: { elbow: from(-59, -3), to: underCheek, hand: 'flat', angle: 176, flip: true },
     leftLeg: { to: from(112, -11), angle: 58, foot: 'left' },
     rightLeg: { knee: from(3, 17), to: from(58, 17), angle: 62, foot: 'left' },

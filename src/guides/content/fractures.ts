@@ -76,8 +76,8 @@ export const fractures: Guide = {
       },
       imageAsset: 'fractures-keep-still',
       imageDescription: {
-        fr: 'Paume levée, le sauveteur fait signe de ne pas bouger à une personne allongée sur le dos, le cou marqué d’un éclair de douleur.',
-        en: 'With a raised palm, the rescuer signals to keep still to a person lying on their back with a flash of pain at the neck.',
+        fr: 'Paume levée, le sauveteur fait signe de ne pas bouger à une personne allongée qui a mal au cou. À côté, une tête qui bouge est barrée.',
+        en: 'With a raised palm, the rescuer signals to keep still to a person lying with a painful neck. Beside them, a moving head is struck through.',
       },
     },
     {
@@ -123,8 +123,8 @@ export const fractures: Guide = {
       },
       imageAsset: 'fractures-watch',
       imageDescription: {
-        fr: 'Sous une horloge, le sauveteur parle à un enfant allongé qui a une bosse au front et les paupières lourdes.',
-        en: 'Under a clock, the rescuer talks to a child lying down with a bump on the forehead and heavy eyelids.',
+        fr: 'Sous une horloge, le sauveteur parle à un enfant allongé qui a une bosse au front.',
+        en: 'Under a clock, the rescuer talks to a child lying down with a bump on the forehead.',
       },
     },
     {
@@ -138,8 +138,8 @@ export const fractures: Guide = {
       },
       imageAsset: 'fractures-cold',
       imageDescription: {
-        fr: 'Une personne assise tient son bras contre sa poitrine ; le sauveteur pose sur son poignet une poche de froid dans un linge, près de la mention 20 min.',
-        en: 'A seated person holds their arm against their chest; the rescuer puts a cloth-wrapped cold pack on the wrist, beside the label 20 min.',
+        fr: 'Une personne tient son bras contre sa poitrine, une poche de froid enveloppée d’un linge sur le poignet, 20 minutes au plus.',
+        en: 'A person holds their arm against their chest, with a cloth-wrapped cold pack on the wrist for 20 minutes at most.',
       },
       productIds: ['cold-pack'],
     },

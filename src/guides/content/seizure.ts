@@ -55,8 +55,8 @@ export const seizure: Guide = {
       },
       imageAsset: 'seizure-clear',
       imageDescription: {
-        fr: 'Le sauveteur éloigne une chaise d’une personne étendue au sol, dont les bras et les jambes sont agités de secousses.',
-        en: 'The rescuer pulls a chair away from a person lying on the floor with jerking arms and legs.',
+        fr: 'Le sauveteur éloigne une chaise d’une personne allongée au sol, bras et jambes agités de secousses.',
+        en: 'The rescuer pushes a chair away from a person lying on the floor with jerking arms and legs.',
       },
     },
     {
@@ -101,8 +101,8 @@ export const seizure: Guide = {
       },
       imageAsset: 'seizure-side',
       imageDescription: {
-        fr: 'La personne repose sur le côté, main sous la joue et genou du dessus plié ; le sauveteur veille, la chaise et la veste à l’écart.',
-        en: 'The person lies on their side, hand under the cheek and top knee bent; the rescuer keeps watch, with the chair and jacket set aside.',
+        fr: 'La personne est couchée sur le côté, main sous la joue et genou du dessus plié. Le sauveteur la surveille, une main sur son épaule.',
+        en: 'The person lies on their side, hand under the cheek and top knee bent. The rescuer keeps watch, a hand on their shoulder.',
       },
       links: [{ to: 'guide', guideId: 'unconscious' }],
     },
@@ -117,8 +117,8 @@ export const seizure: Guide = {
       },
       imageAsset: 'seizure-call',
       imageDescription: {
-        fr: 'Le sauveteur appelle le 15 en regardant sa montre, à genoux près de la personne couchée sur le côté.',
-        en: 'The rescuer calls 15 while looking at a wristwatch, kneeling by the person lying on their side.',
+        fr: 'Près d’un chronomètre, le sauveteur appelle le 15 pendant que la personne convulse encore, la tête sur une veste pliée.',
+        en: 'Beside a stopwatch, the rescuer calls 15 while the person is still jerking, their head on a folded jacket.',
       },
     },
     {

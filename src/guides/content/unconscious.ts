@@ -66,8 +66,8 @@ export const unconscious: Guide = {
       },
       imageAsset: 'unconscious-breathing',
       imageDescription: {
-        fr: 'Gros plan de profil sur une tête basculée en arrière, menton levé, dont le souffle atteint la joue du sauveteur.',
-        en: 'Side close-up of a head tilted back with the chin lifted, and breath reaching the rescuer’s cheek.',
+        fr: 'Le sauveteur bascule la tête en arrière, lève le menton, approche sa joue de la bouche et regarde la poitrine, 10 secondes au plus.',
+        en: 'The rescuer tilts the head back, lifts the chin, brings a cheek to the mouth and watches the chest for 10 seconds at most.',
       },
       links: [{ to: 'cpr' }],
     },
@@ -142,8 +142,8 @@ export const unconscious: Guide = {
       },
       imageAsset: 'unconscious-settle',
       imageDescription: {
-        fr: 'Vue de dessus : la victime repose sur le côté, joue sur la main, hanche et genou du dessus à angle droit, et le sauveteur lui ouvre la bouche.',
-        en: 'From above: the casualty rests on their side, cheek on hand, top hip and knee at right angles, as the rescuer opens their mouth.',
+        fr: 'La victime repose sur le côté, joue sur la main, hanche et genou du dessus à angle droit. En gros plan, le sauveteur lui ouvre la bouche.',
+        en: 'The casualty rests on their side, cheek on hand, top hip and knee at right angles. In close-up, the rescuer opens their mouth.',
       },
     },
     {
@@ -157,8 +157,8 @@ export const unconscious: Guide = {
       },
       imageAsset: 'unconscious-call',
       imageDescription: {
-        fr: 'Le sauveteur téléphone à genoux, les yeux sur la poitrine d’une victime couchée sur le côté sous une couverture.',
-        en: 'The rescuer kneels and makes a call, watching the chest of a casualty lying on their side under a blanket.',
+        fr: 'À genoux, le sauveteur appelle le 15, le 18 ou le 112 en surveillant la poitrine de la victime couchée sur le côté.',
+        en: 'The kneeling rescuer calls 15, 18 or 112, watching the chest of a casualty lying on their side.',
       },
       productIds: ['foil-blanket'],
       links: [{ to: 'cpr' }],
@@ -174,8 +174,8 @@ export const unconscious: Guide = {
       },
       imageAsset: 'unconscious-avoid',
       imageDescription: {
-        fr: 'Geste barré : une main approche un verre d’eau de la bouche d’une personne sans connaissance.',
-        en: 'Struck through: a hand brings a glass of water to the mouth of an unconscious person.',
+        fr: 'Geste barré : une main verse un verre d’eau dans la bouche d’une personne inconsciente.',
+        en: 'Struck through: a hand pours a glass of water into the mouth of an unconscious person.',
       },
     },
   ],
