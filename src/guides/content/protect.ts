@@ -71,8 +71,8 @@ export const protect: Guide = {
       },
       imageAsset: 'protect-remove-danger',
       imageDescription: {
-        fr: 'Le sauveteur abaisse le disjoncteur d’un tableau électrique, à distance d’une victime étendue près d’une perceuse.',
-        en: 'The rescuer switches off the breaker on a fuse box, well away from a casualty lying next to a drill.',
+        fr: 'Le sauveteur abaisse le disjoncteur d’un tableau électrique, montré en gros plan, sans toucher la victime étendue près d’une perceuse.',
+        en: 'The rescuer switches off the breaker on a fuse box, shown in close-up, without touching the casualty lying next to a drill.',
       },
     },
     {
@@ -86,8 +86,8 @@ export const protect: Guide = {
       },
       imageAsset: 'protect-road',
       imageDescription: {
-        fr: 'Le sauveteur, en gilet réfléchissant, se tient près de sa voiture, garée feux de détresse allumés au-delà d’une voiture accidentée.',
-        en: 'The rescuer, in a reflective vest, stands by their own car, parked with its hazard lights flashing beyond a crashed car.',
+        fr: 'Le sauveteur, en gilet réfléchissant, se tient sur le bas-côté. Sa voiture est garée après l’accident, feux de détresse allumés, et un triangle est posé 150 à 200 m avant.',
+        en: 'The rescuer stands on the verge in a reflective vest. Their car is parked past the crash with its hazard lights on, and a triangle stands 150 to 200 m before it.',
       },
       productIds: ['safety-vest'],
     },
@@ -117,8 +117,8 @@ export const protect: Guide = {
       },
       imageAsset: 'protect-gas',
       imageDescription: {
-        fr: 'Le sauveteur entraîne une personne loin d’une maison dont la porte laisse échapper un nuage de gaz.',
-        en: 'The rescuer leads a person away from a house with a cloud of gas drifting from its door.',
+        fr: 'Le sauveteur entraîne une personne loin d’une maison où une bouteille laisse échapper un nuage de gaz.',
+        en: 'The rescuer leads a person away from a house where a cylinder is leaking a cloud of gas.',
       },
     },
     {
@@ -147,8 +147,8 @@ export const protect: Guide = {
       },
       imageAsset: 'protect-call',
       imageDescription: {
-        fr: 'Derrière une rangée de cônes, loin d’une voiture qui fume, le sauveteur téléphone sous le nombre 18.',
-        en: 'Behind a row of cones, far from a smoking car, the rescuer makes a call under the number 18.',
+        fr: 'En gilet réfléchissant derrière la glissière, loin d’une voiture qui fume, le sauveteur téléphone sous les nombres 18 et 112.',
+        en: 'In a reflective vest behind the crash barrier, far from a smoking car, the rescuer makes a call under the numbers 18 and 112.',
       },
       links: [{ to: 'guide', guideId: 'alert' }],
     },
