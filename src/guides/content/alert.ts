@@ -133,8 +133,8 @@ export const alert: Guide = {
       },
       imageAsset: 'alert-poison',
       imageDescription: {
-        fr: 'À côté d’un enfant assis, le sauveteur téléphone en lisant l’étiquette d’un flacon de produit ménager.',
-        en: 'Next to a seated child, the rescuer makes a call while reading the label on a bottle of household cleaner.',
+        fr: 'Face à un enfant assis, le sauveteur appelle le 01 45 42 59 59 en lisant l’étiquette d’un flacon de produit ménager.',
+        en: 'Facing a seated child, the rescuer calls 01 45 42 59 59 while reading the label on a bottle of household cleaner.',
       },
     },
     {
