@@ -55,8 +55,8 @@ export const stroke: Guide = {
       },
       imageAsset: 'stroke-signs',
       imageDescription: {
-        fr: 'Vue de face, une personne assise a un coin de la bouche affaissé, un bras tendu, l’autre qui retombe, et une bulle de parole brouillée.',
-        en: 'Seen from the front, a seated person has a drooping mouth, one arm held out, the other sinking, and a scribbled speech bubble.',
+        fr: 'Une personne tend les bras devant elle, mais l’un retombe. Un coin de sa bouche est affaissé et sa bulle de parole est brouillée.',
+        en: 'A person holds both arms out in front, but one sinks. One corner of their mouth droops, and their speech bubble is scribbled.',
       },
     },
     {
@@ -70,8 +70,8 @@ export const stroke: Guide = {
       },
       imageAsset: 'stroke-other-signs',
       imageDescription: {
-        fr: 'Une personne perd l’équilibre et se retient à un mur, une main sur sa tête entourée d’éclairs de douleur.',
-        en: 'A person loses their balance and leans on a wall, one hand on their head, which is ringed by flashes of pain.',
+        fr: 'Une personne perd l’équilibre et se retient à un mur, une main sur sa tête douloureuse. À côté, un œil est à moitié plongé dans le noir.',
+        en: 'A person loses their balance and leans on a wall, one hand on their aching head. Beside them, an eye is half in darkness.',
       },
     },
     {
@@ -112,8 +112,8 @@ export const stroke: Guide = {
       },
       imageAsset: 'stroke-time',
       imageDescription: {
-        fr: 'Gros plan : une main écrit 14 h 20 sur un carnet, entre une montre et des ordonnances.',
-        en: 'Close-up: a hand writes 14:20 on a notepad, between a watch and some prescriptions.',
+        fr: 'Gros plan : à côté d’une montre, une main écrit 14 h 05 sur un carnet.',
+        en: 'Close-up: beside a watch, a hand writes 14:05 on a notepad.',
       },
     },
     {
