@@ -120,8 +120,8 @@ export const heatCold: Guide = {
       },
       imageAsset: 'heat-cold-shelter',
       imageDescription: {
-        fr: 'Sous un abri, alors qu’il neige dehors, le sauveteur retire la veste trempée d’une personne assise qui grelotte.',
-        en: 'Under a shelter, with snow falling outside, the rescuer takes a soaked jacket off a seated, shivering person.',
+        fr: 'Sous un abri, alors qu’il neige dehors, le sauveteur retire la veste trempée d’une personne assise qui grelotte, une serviette sur les épaules.',
+        en: 'Under a shelter, with snow falling outside, the rescuer takes a soaked jacket away from a seated, shivering person wrapped in a towel.',
       },
     },
     {
@@ -167,8 +167,8 @@ export const heatCold: Guide = {
       },
       imageAsset: 'heat-cold-avoid',
       imageDescription: {
-        fr: 'Geste barré : deux mains frottent avec de la neige des doigts gelés ; à côté, une bouteille d’alcool est barrée aussi.',
-        en: 'Struck through: two hands rub frostbitten fingers with snow; a bottle of spirits beside them is struck through too.',
+        fr: 'Geste barré : une main frotte des doigts gelés avec de la neige. À côté, une bouteille d’alcool est barrée aussi.',
+        en: 'Struck through: a hand rubs frostbitten fingers with snow. A bottle of spirits beside them is struck through too.',
       },
     },
   ],
