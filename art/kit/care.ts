@@ -11,9 +11,8 @@ import {
 } from './figure';
 import { shift, towards, type Placement, type Point } from './geometry';
 import { colours, mix, shade, skinShade } from './palette';
-import { capsule, contour, curve, openCapsule } from './paths';
+import { box, capsule, contour, curve, openCapsule } from './paths';
 import { lyingOnBack } from './poses';
-import { phone } from './props';
 
 /** Someone on the back in profile, head to the left. `at` is the floor under the hips. */
 export const lying = (person: Person, at: Point, pose: Partial<SidePose> = {}): SideFigure =>
@@ -23,13 +22,12 @@ export const lying = (person: Person, at: Point, pose: Partial<SidePose> = {}): 
 export function phoning(person: Person, pose: SidePose): SideFigure {
   const { at, scale } = sideFigure(person, pose);
   const forwards = pose.facing === 'right' ? scale : -scale;
-  const nearArm = { to: shift(at.ear, 5 * forwards, 17 * scale), hand: 'grip' } as const;
+  const nearArm = { to: shift(at.ear, forwards, 19 * scale), hand: 'grip' } as const;
   const figure = sideFigure(person, { ...pose, face: 'speaking', nearArm });
-  const handset = phone({
-    at: shift(at.ear, 2 * forwards, 4 * scale),
-    scale: 0.45 * scale,
-    rotate: -15 * Math.sign(forwards),
-  });
+  const handset = place(
+    { at: shift(at.ear, -forwards, 4 * scale), scale, rotate: -15 * Math.sign(forwards) },
+    shape(box([0, 0], 9, 21, 2), colours.slate),
+  );
   const holding = [handset, figure.nearArm];
   return { ...figure, nearArm: holding, all: [figure.farArm, figure.core, holding] };
 }

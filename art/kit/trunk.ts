@@ -35,9 +35,10 @@ function flank({ width, shoulder, neckRadius, arm, trunk }: Build, on: OnTrunk):
     on(width.hips - 0.6, HEM),
     on(width.waist, 0.42),
     on(width.chest, 0.74),
-    on(shoulder + 1, 0.98),
-    on(shoulder, shoulderTop - 0.005),
-    on(neckRadius + 5, shoulderTop + 0.05),
+    on(shoulder + 1, 0.95),
+    on(shoulder + arm.radii[0] * 0.6, (1 + shoulderTop) / 2),
+    on(shoulder + 1, shoulderTop),
+    on((neckRadius + shoulder) * 0.45, shoulderTop + 0.045),
     on(neckRadius + 0.6, shoulderTop + 0.09),
   ];
 }

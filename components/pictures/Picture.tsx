@@ -30,7 +30,7 @@ export function Picture({ id, decorative = false, maxHeight, style }: Props): Re
       style={[styles.ground, style]}
     >
       <Image
-        source={(illustrations as Record<string, number>)[id]}
+        source={illustrations[id]}
         style={[styles.image, { maxWidth: maxHeight && maxHeight * ASPECT_RATIO }]}
       />
     </View>

@@ -1,2 +1,4 @@
+import type { illustrations } from '@/assets/illustrations';
+
 /** The name of a file in assets/illustrations, without its extension. */
-export type PictureId = string;
+export type PictureId = keyof typeof illustrations;
