@@ -1,8 +1,6 @@
 export const VOICE_NUMBERS = ['15', '18', '17', '112'] as const;
 export const SMS_NUMBER = '114';
 
-export type VoiceNumber = (typeof VOICE_NUMBERS)[number];
-
 export const POISON_CENTRE_NUMBER = '01 45 42 59 59';
 
 export function callUrl(number: string): string {

@@ -214,8 +214,8 @@ export const seizure: EmergencyCard = {
         en: 'As soon as the jerks end, check their breathing.',
       },
       detail: {
-        fr: 'Absente ou anormale : massage cardiaque.',
-        en: 'Absent or not normal: chest compressions.',
+        fr: 'Sur le dos, rien sous la tête, menton levé, 10 secondes au plus. Ni réponse ni respiration normale : massage cardiaque.',
+        en: 'On their back, nothing under the head, chin lifted, 10 seconds at most. No response, no normal breathing: chest compressions.',
       },
     },
     {

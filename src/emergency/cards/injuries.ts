@@ -27,7 +27,7 @@ export const bleeding: EmergencyCard = {
     {
       picture: 'tourniquet-place',
       text: {
-        fr: 'Bras ou jambe, appuyer est inefficace ou impossible : garrot.',
+        fr: 'Bras ou jambe, si appuyer est inefficace ou impossible : garrot.',
         en: 'Arm or leg, and pressure fails or is impossible: tourniquet.',
       },
       detail: {
@@ -162,8 +162,8 @@ export const drowning: EmergencyCard = {
       picture: 'drowning-reach',
       text: { fr: 'Restez hors de l’eau si possible.', en: 'Stay out of the water if you can.' },
       detail: {
-        fr: 'Tendez une perche, lancez une bouée ou une corde. Sortez vite la victime.',
-        en: 'Reach with a pole, throw a buoy or a rope. Get them out fast.',
+        fr: 'Sortez vite la victime avec une perche, une bouée ou une corde. S’il faut entrer dans l’eau : avec un objet flottant, jamais seul, jamais tête la première.',
+        en: 'Get them out fast with a pole, a buoy or a rope. If you must go in: take a float, never alone, never head first.',
       },
     },
     {

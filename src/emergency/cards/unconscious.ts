@@ -22,7 +22,7 @@ const notBreathing: CardStep = {
 };
 
 const onSide: CardStep = {
-  picture: 'unconscious-settle',
+  picture: 'unconscious-on-side',
   text: {
     fr: 'Respire normalement, cause connue, sans blessure : sur le côté.',
     en: 'Breathing normally, known cause, no injury: on their side.',

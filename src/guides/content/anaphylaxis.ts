@@ -86,8 +86,8 @@ export const anaphylaxis: Guide = {
         en: 'Inject into the outer thigh, halfway down, at a right angle.',
       },
       detail: {
-        fr: 'Côté aiguille contre la cuisse, même à travers un tissu fin, poussez ou pressez le bouton jusqu’au clic. Maintenez le temps indiqué (10 secondes dans le doute), retirez, frottez.',
-        en: 'With the needle end on the thigh, even through thin clothes, push or press the button until it clicks. Hold as the label says (10 seconds if unsure), remove and rub.',
+        fr: 'Côté aiguille contre la cuisse, même à travers un tissu fin, poussez le stylo (ou pressez son bouton, s’il en a un) jusqu’au clic. Maintenez le temps indiqué (10 secondes dans le doute), retirez, frottez.',
+        en: 'With the needle end on the thigh, even through thin clothes, push the pen (or press its button, if it has one) until it clicks. Hold as the label says (10 seconds if unsure), remove and rub.',
       },
       imageAsset: 'anaphylaxis-inject',
       imageDescription: {

@@ -79,7 +79,7 @@ export const burns: Guide = {
     },
     {
       text: {
-        fr: 'Examinez les cloques : au-delà de la moitié de sa paume, c’est grave.',
+        fr: 'Examinez les cloques : au-delà de la moitié de sa paume au total, c’est grave.',
         en: 'Check for blisters: more than half their palm in total is serious.',
       },
       detail: {

@@ -44,7 +44,7 @@ export const chestPain: Guide = {
   steps: [
     {
       text: {
-        fr: 'Pensez à l’infarctus si une douleur serre, pèse ou brûle dans la poitrine.',
+        fr: 'Pensez à l’infarctus si une douleur serre, écrase, brûle ou transperce la poitrine.',
         en: 'Suspect a heart attack if the chest feels tight, heavy, burning or painful.',
       },
       detail: {
@@ -231,7 +231,7 @@ export const chestPain: Guide = {
       correctIndex: 0,
       explanation: {
         fr: 'Il doit éviter tout effort. On ne masse pas une personne qui répond, et tousser ne soigne pas un infarctus.',
-        en: 'He must avoid all effort. Compressions aren’t for someone who responds, and coughing treats nothing.',
+        en: 'He must avoid all effort. Compressions aren’t for someone who responds, and coughing doesn’t treat a heart attack.',
       },
     },
     {

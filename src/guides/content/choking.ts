@@ -79,7 +79,7 @@ export const choking: Guide = {
         en: 'If that fails, give 1 to 5 abdominal thrusts, never to a baby.',
       },
       detail: {
-        fr: 'Derrière elle (à genoux pour un enfant), penchez-la et placez un poing juste au-dessus du nombril, l’autre main dessus. Tirez d’un coup sec vers vous et vers le haut, puis relâchez.',
+        fr: 'Derrière elle (à genoux pour un enfant), penchez-la et placez un poing juste au-dessus du nombril, l’autre main dessus. Tirez d’un coup sec vers vous et vers le haut, sans appuyer sur les côtes, puis relâchez.',
         en: 'From behind (kneel for a child), lean them forward and put a fist just above the navel, your other hand over it. Pull sharply in and up, clear of the ribs, then release.',
       },
       imageAsset: 'choking-abdominal-thrusts',

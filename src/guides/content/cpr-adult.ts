@@ -78,6 +78,7 @@ export const cprAdult: Guide = {
         en: 'On your own, call on speaker as you start compressions; with no phone, go for help and come back. Only fetch a defibrillator yourself if it takes 10 seconds at most.',
       },
       imageAsset: 'cpr-adult-call',
+      links: [{ to: 'cpr', age: 'adult' }],
       imageDescription: {
         fr: 'À genoux près de la victime, le sauveteur montre un défibrillateur mural à un témoin qui y court, téléphone à l’oreille.',
         en: 'Kneeling by the casualty, the rescuer points to a wall-mounted defibrillator as a bystander runs towards it, phone to their ear.',

@@ -83,6 +83,7 @@ export const cprBaby: Guide = {
         en: 'On your own, call on speaker as you start compressions; with no phone, go for help and come back. Only fetch a defibrillator yourself if it takes 10 seconds at most.',
       },
       imageAsset: 'cpr-baby-call',
+      links: [{ to: 'cpr', age: 'baby' }],
       imageDescription: {
         fr: 'Le sauveteur masse un bébé allongé sur une table, à côté d’un téléphone sur haut-parleur, sous les numéros 15, 18 et 112.',
         en: 'The rescuer gives compressions to a baby on a table, next to a phone on speaker, under the numbers 15, 18 and 112.',

@@ -85,6 +85,7 @@ export const cprChild: Guide = {
         en: 'On your own, call on speaker as you start compressions; with no phone, go for help and come back. Only fetch a defibrillator yourself if it takes 10 seconds at most.',
       },
       imageAsset: 'cpr-child-call',
+      links: [{ to: 'cpr', age: 'child' }],
       imageDescription: {
         fr: 'À genoux près d’un enfant allongé, le sauveteur désigne un témoin qui apporte un défibrillateur, téléphone à l’oreille.',
         en: 'Kneeling by a child lying on their back, the rescuer points to a bystander who is bringing a defibrillator, phone to their ear.',
@@ -226,7 +227,7 @@ export const cprChild: Guide = {
       ],
       correctIndex: 2,
       explanation: {
-        fr: 'Deux doigts ne suffisent pas. Appuyez avec le talon d’une main, bras tendu, ou à deux mains si vous manquez de force.',
+        fr: 'Deux doigts ne suffisent pas. Appuyez avec le talon d’une main, bras tendu, ou à deux mains si l’enfant est grand ou si vous manquez de force.',
         en: 'Two fingers are not enough. Use the heel of one hand with your arm straight, or both hands if the child is big or you are small.',
       },
     },

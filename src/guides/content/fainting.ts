@@ -98,7 +98,7 @@ export const fainting: Guide = {
     },
     {
       text: {
-        fr: 'Aidez-la à prendre son traitement ou du sucre, si elle le demande.',
+        fr: 'Aidez-la à prendre son traitement prescrit ou du sucre, si elle le demande.',
         en: 'Help them take their own prescribed medicine, or sugar, if they ask.',
       },
       detail: {

@@ -149,8 +149,8 @@ export const fractures: Guide = {
         en: 'Do not straighten a limb or push a joint back into place.',
       },
       detail: {
-        fr: 'Ne faites ni asseoir ni marcher la personne, ne fabriquez pas d’attelle, ne touchez pas un os visible. Laissez un casque en place et demandez conseil aux secours.',
-        en: 'Don’t sit them up, make them walk, make a splint or touch visible bone. Leave a helmet on and ask the dispatcher what to do.',
+        fr: 'Ne faites ni asseoir ni marcher la personne, ne fabriquez pas d’attelle, ne touchez pas un os visible. Laissez un casque en place et demandez conseil aux secours, en signalant aussitôt une respiration anormale.',
+        en: 'Don’t sit them up, make them walk, make a splint or touch visible bone. Leave a helmet on and ask the dispatcher, saying at once if breathing isn’t normal.',
       },
       imageAsset: 'fractures-avoid',
       imageDescription: {

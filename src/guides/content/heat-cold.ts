@@ -183,7 +183,7 @@ export const heatCold: Guide = {
     },
     {
       imageAsset: 'heat-cold-sips',
-      caption: { fr: 'Faire boire si possible', en: 'Offer sips if safe' },
+      caption: { fr: 'Faire boire si bien éveillée', en: 'Offer sips if safe' },
     },
   ],
   quiz: [

@@ -180,7 +180,7 @@ export const protect: Guide = {
     {
       id: 'protect-electricity',
       prompt: {
-        fr: 'Un bricoleur s’effondre, sa perceuse encore branchée à la main. Que faites-vous d’abord ?',
+        fr: 'Un bricoleur s’effondre, tenant encore sa perceuse branchée. Que faites-vous d’abord ?',
         en: 'A man collapses with a plugged-in drill still in his hand. What do you do first?',
       },
       choices: [

@@ -80,7 +80,7 @@ export const tourniquet: Guide = {
       },
       detail: {
         fr: 'Fixez ce bâton rigide, de 10 à 20 cm, par deux autres nœuds. Sans bâton : passez le tissu plié en deux sous le membre, glissez un bout dans la boucle, tirez à fond sur les deux bouts, faites un double nœud.',
-        en: 'Fix the rigid rod, 10 to 20 cm long, with two more knots. No rod: fold the band in two, pass it under the limb, thread one end through the loop, pull both ends hard and double-knot.',
+        en: 'Fix the rigid rod, 10 to 20 cm long, with two more knots. No rod: fold the band in two, pass it under the limb, thread one end through the loop, pull both ends as hard as you can and double-knot.',
       },
       imageAsset: 'tourniquet-knot',
       imageDescription: {
@@ -107,7 +107,7 @@ export const tourniquet: Guide = {
       text: { fr: 'Notez l’heure de la pose.', en: 'Write down the time you put it on.' },
       detail: {
         fr: 'Vous la donnerez aux secours à leur arrivée.',
-        en: 'Give it to the crew when they arrive.',
+        en: 'Tell the crew this time when they arrive.',
       },
       imageAsset: 'tourniquet-time',
       imageDescription: {

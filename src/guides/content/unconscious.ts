@@ -5,7 +5,7 @@ export const unconscious: Guide = {
   category: 'illness',
   title: { fr: 'Perte de connaissance', en: 'Unconscious and breathing' },
   summary: {
-    fr: 'La personne ne réagit pas, mais elle respire',
+    fr: 'Ne réagit pas, mais respire normalement',
     en: 'No response, but breathing normally',
   },
   keywords: {

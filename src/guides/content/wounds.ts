@@ -105,7 +105,7 @@ export const wounds: Guide = {
         en: 'Call 15 or 112 for any serious wound, then keep watch.',
       },
       detail: {
-        fr: 'Doigt ou membre sectionné : pansement compressif sur la plaie, même sans saignement. Mettez la partie coupée dans un linge propre humide, puis un sac étanche plongé dans l’eau glacée, jamais à même la glace.',
+        fr: 'Doigt ou membre sectionné : pansement compressif sur la plaie, même sans saignement. Mettez la partie coupée dans un linge propre humide, puis dans un sac étanche plongé dans l’eau glacée, jamais à même la glace.',
         en: 'Severed finger or limb: put a pressure dressing on the stump, even if it isn’t bleeding. Put the part in a clean, damp cloth, then a watertight bag in iced water, never directly on ice.',
       },
       imageAsset: 'wounds-call',

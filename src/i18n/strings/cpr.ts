@@ -10,7 +10,8 @@ export const cpr = defineStrings({
     adultHands: 'À deux mains, enfoncez le centre de la poitrine d’environ 5 cm.',
     childHands: 'D’une main, enfoncez le centre de la poitrine d’environ 5 cm.',
     babyHands: 'Pouces superposés, enfoncez le centre de la poitrine d’environ 4 cm.',
-    mouthBreaths: 'Tête basculée, menton levé, nez pincé : soufflez 1 seconde.',
+    mouthBreaths:
+      'Tête basculée, menton levé, nez pincé : soufflez 1 seconde, juste assez pour soulever la poitrine.',
     babyBreaths:
       'Tête dans l’axe, menton levé, votre bouche sur sa bouche et son nez : juste assez d’air pour soulever la poitrine.',
     adultPads:
@@ -56,7 +57,8 @@ export const cpr = defineStrings({
     adultHands: 'With two hands, push the centre of the chest down about 5 cm.',
     childHands: 'With one hand, push the centre of the chest down about 5 cm.',
     babyHands: 'With stacked thumbs, push the centre of the chest down about 4 cm.',
-    mouthBreaths: 'Head tilted back, chin lifted, nose pinched: blow for 1 second.',
+    mouthBreaths:
+      'Head tilted back, chin lifted, nose pinched: blow for 1 second, just enough to raise the chest.',
     babyBreaths:
       'Head in line, chin lifted, your mouth over their mouth and nose: just enough air to raise the chest.',
     adultPads:
