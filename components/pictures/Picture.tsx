@@ -31,7 +31,9 @@ export function Picture({ id, decorative = false, maxHeight, style }: Props): Re
     >
       <Image
         source={illustrations[id]}
-        style={[styles.image, { maxWidth: maxHeight && maxHeight * ASPECT_RATIO }]}
+        contentFit="contain"
+        // Yoga takes the height from the width before `maxWidth` applies, so both are capped.
+        style={[styles.image, { maxHeight, maxWidth: maxHeight && maxHeight * ASPECT_RATIO }]}
       />
     </View>
   );
