@@ -7,7 +7,7 @@ function charactersBetween(first: number, last: number): string {
   return String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, i) => first + i));
 }
 
-const LATIN = `${charactersBetween(0x20, 0x7e)}${charactersBetween(0xa0, 0xff)}ŒœŸ–—‘’“”•…€≈−\u202F`;
+const LATIN = `${charactersBetween(0x20, 0x7e)}${charactersBetween(0xa0, 0xff)}ŒœŸ–—‘’“”•›…€≈−\u202F`;
 
 async function main(): Promise<void> {
   for (const [name, weight] of Object.entries(WEIGHTS)) {

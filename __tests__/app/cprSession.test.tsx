@@ -124,3 +124,26 @@ test('Resume restarts at compression 1', async () => {
   expect(phone.sound.playing).toBe('30-to-2');
   expect(counter().getByText('1')).toBeOnTheScreen();
 });
+
+test('Start keeps the age on screen, however long it has waited', async () => {
+  const phone = await openTile('Cardiac arrest');
+  await tap('Baby', 'radio');
+  jest.setSystemTime(new Date('2027-01-07T16:00:00+01:00'));
+  await tap('Start');
+  expect(phone.sound.playing).toBe('15-to-2');
+});
+
+test('after a baby’s compressions, Unconscious opens on the baby’s card', async () => {
+  await startCpr();
+  await tap('Baby', 'radio');
+  await tap('Stop');
+  await tap('Back');
+  await tap('Unconscious');
+  expect(screen.getByRole('radio', { name: 'Baby' })).toBeChecked();
+});
+
+test('a tap on the review reminder does not hide the assistant', async () => {
+  const phone = await startCpr();
+  await act(async () => phone.notifications.tap());
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+});

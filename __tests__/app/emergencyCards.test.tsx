@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { CARDS } from '@/src/emergency/cards';
-import { launch, tap, wait } from '../support/app';
+import { launch, press, tap, wait } from '../support/app';
 import { openEmergency, openTile } from '../support/emergency';
 import { storedProgress } from '../support/learning';
 
 const OTHER = /Unwell, allergy/;
+
+async function openChoking() {
+  await openTile('Choking');
+  await wait(500);
+}
 
 async function answerTriage(...answers) {
   await openTile(OTHER);
@@ -32,12 +37,12 @@ test('the tile that describes gasping leads to compressions', async () => {
 });
 
 test('Choking gives no instruction until an age is chosen', async () => {
-  await openTile('Choking');
+  await openChoking();
   expect(screen.queryByText(/blows|thrusts/)).not.toBeOnTheScreen();
 });
 
 test('a choking baby’s card has chest thrusts and no abdominal ones', async () => {
-  await openTile('Choking');
+  await openChoking();
   await tap('Baby');
   expect(screen.getByText(/chest thrusts/)).toBeOnTheScreen();
   expect(screen.queryByText(/abdominal|navel/)).not.toBeOnTheScreen();
@@ -46,7 +51,7 @@ test('a choking baby’s card has chest thrusts and no abdominal ones', async ()
 test.each(['Baby', 'Child', 'Adult'])(
   'Choking reaches the assistant in one tap, keeping %s',
   async (age) => {
-    await openTile('Choking');
+    await openChoking();
     await tap(age);
     await tap('Chest compressions');
     expect(screen.getByRole('radio', { name: age })).toBeChecked();
@@ -137,4 +142,18 @@ test('a double tap on No skips no question', async () => {
 test('a wrong answer can be taken back', async () => {
   await answerTriage('No', 'Previous question');
   expect(screen.getByText('Are they bleeding heavily?')).toBeOnTheScreen();
+});
+
+test('a double tap on Choking chooses no age', async () => {
+  await openTile('Choking');
+  await tap('Baby');
+  expect(screen.getByText('Who is choking?')).toBeOnTheScreen();
+});
+
+test('the age chosen on a card holds through its full guide', async () => {
+  await openTile('Unconscious');
+  await tap('Baby', 'radio');
+  await tap('See the full guide');
+  await press(screen.getAllByText('Start chest compressions')[0]);
+  expect(screen.getByRole('radio', { name: 'Baby' })).toBeChecked();
 });

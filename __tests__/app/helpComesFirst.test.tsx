@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import * as rootNavigator from '@/app/navigation/RootNavigator';
 import * as numberList from '@/components/calling/NumberList';
 import * as cardSteps from '@/components/emergency/CardSteps';
 import { createStandIns } from '@/dev/standIns';
-import { launch, tap } from '../support/app';
+import { launch, openTab, tap, wait } from '../support/app';
 import { openTile, startCpr } from '../support/emergency';
 
 function crash() {
@@ -57,6 +57,26 @@ test('emergency mode opened by the link closes onto the app', async () => {
   await launch();
   await tap('Close');
   expect(screen.getByText('Level 1 · Novice')).toBeOnTheScreen();
+});
+
+test('the link opens emergency mode even when the phone is slow to pass it on', async () => {
+  Linking.getInitialURL.mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 500, 'maillon://urgence')),
+  );
+  await launch();
+  await wait(500);
+  expect(screen.getByText('What is happening?')).toBeOnTheScreen();
+});
+
+test('the link closes a sheet that would cover emergency mode', async () => {
+  await launch();
+  await openTab('Profile');
+  await tap('Reset my progress');
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => onLink({ url: 'maillon://urgence' }));
+  expect(
+    screen.queryByText('Erase everything?', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });
 
 describe('after a crash', () => {

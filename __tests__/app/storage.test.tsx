@@ -49,6 +49,15 @@ describe('storage that failed at launch and then recovers', () => {
     expect(storedProgress(phone).profile.xp).toBe(30);
   });
 
+  test('keeps on Retry what was earned meanwhile', async () => {
+    const phone = await launchThenRecover();
+    await tap('Cardiac arrest: adult');
+    await readToTheEnd();
+    await tap('Back');
+    await tap('Retry');
+    expect(storedProgress(phone).profile.xp).toBe(50);
+  });
+
   test('gives the progress back on Retry', async () => {
     await launchThenRecover();
     await tap('Retry');

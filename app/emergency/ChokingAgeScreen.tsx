@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { EmergencyPage } from '@/components/layout/EmergencyPage';
 import { Picture } from '@/components/pictures/Picture';
-import { AppText, colors, radii, spacing, Touchable, useShortScreen } from '@/components/ui';
+import {
+  AppText,
+  colors,
+  radii,
+  spacing,
+  Touchable,
+  useShortScreen,
+  useUnlessStray,
+} from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
 const YOUNGEST_FIRST = ['baby', 'child', 'adult'] as const;
@@ -11,13 +19,16 @@ const YOUNGEST_FIRST = ['baby', 'child', 'adult'] as const;
 /** No age is chosen beforehand: an adult's abdominal thrusts would injure a baby. */
 export function ChokingAgeScreen({ navigation }: ScreenProps<'ChokingAge'>): ReactElement {
   const { t } = useI18n();
+  const unlessStray = useUnlessStray();
   const short = useShortScreen();
   return (
     <EmergencyPage title={t('emergency.whoIsChoking')}>
       {YOUNGEST_FIRST.map((age) => (
         <Touchable
           key={age}
-          onPress={() => navigation.navigate('EmergencyCard', { cardId: `choking-${age}` })}
+          onPress={unlessStray(() =>
+            navigation.navigate('EmergencyCard', { cardId: `choking-${age}` }),
+          )}
           style={styles.choice}
         >
           <Picture

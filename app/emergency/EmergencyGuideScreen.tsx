@@ -11,6 +11,7 @@ export function EmergencyGuideScreen({
   route,
 }: ScreenProps<'EmergencyGuide'>): ReactElement {
   const { localize } = useI18n();
+  const { age } = route.params;
   const guide = GUIDES[route.params.guideId];
   return (
     <EmergencyPage title={localize(guide.title)}>
@@ -19,7 +20,8 @@ export function EmergencyGuideScreen({
           key={step.imageAsset}
           guide={guide}
           step={step}
-          onOpenGuide={(guideId) => navigation.push('EmergencyGuide', { guideId })}
+          age={age}
+          onOpenGuide={(guideId) => navigation.push('EmergencyGuide', { guideId, age })}
         />
       ))}
     </EmergencyPage>

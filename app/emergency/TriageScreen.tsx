@@ -11,19 +11,20 @@ export function TriageScreen(): ReactElement {
   const { t } = useI18n();
   const open = useOpenSituation();
   const { height } = useWindowDimensions();
-  const [[question = 'bleeding', ...earlier], setLatestFirst] = useState<TriageQuestion[]>([]);
+  const [reached, setReached] = useState<TriageQuestion[]>([]);
+  const question = reached.at(-1) ?? 'bleeding';
   const { picture, answers } = TRIAGE[question];
   const prompt = t(`emergency.${question}Question`);
   useAnnouncement(prompt);
 
   const answer = useSingleTap(({ opens, next }: TriageAnswer) => {
-    if (next) setLatestFirst([next, question, ...earlier]);
+    if (next) setReached([...reached, next]);
     if (opens) open(opens, next !== undefined);
   });
 
   return (
     <EmergencyPage title={t('emergency.dontKnow')} contentKey={question}>
-      {earlier.length === 0 && <Notice icon="shield-checkmark" text={t('emergency.safetyFirst')} />}
+      {reached.length === 0 && <Notice icon="shield-checkmark" text={t('emergency.safetyFirst')} />}
       <AppText role="heading" variant="instruction" color="white">
         {prompt}
       </AppText>
@@ -36,11 +37,11 @@ export function TriageScreen(): ReactElement {
         />
       ))}
       <Picture id={picture} maxHeight={height * 0.3} />
-      {earlier.length > 0 && (
+      {reached.length > 0 && (
         <Button
           look="night"
           label={t('emergency.previousQuestion')}
-          onPress={() => setLatestFirst(earlier)}
+          onPress={() => setReached(reached.slice(0, -1))}
         />
       )}
     </EmergencyPage>

@@ -1,6 +1,7 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { FinderScreen } from '@/app/defibrillators/FinderScreen';
 import { OfflineAreasScreen } from '@/app/defibrillators/OfflineAreasScreen';
 import { CardScreen } from '@/app/emergency/CardScreen';
@@ -26,13 +27,18 @@ import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { ExitButton } from '@/components/layout/ExitButton';
 import { UrgenceButton } from '@/components/layout/UrgenceButton';
 import { durations } from '@/components/ui';
+import { withTimeLimit } from '@/src/time/withTimeLimit';
 import { MainScreen } from './MainScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const LINK_LIMIT_MS = 1000;
+
 const linking: LinkingOptions<Routes> = {
   prefixes: ['maillon://'],
+  // By default the link gets 150 ms to arrive, which a cold start on Android can miss.
+  getInitialURL: () => withTimeLimit(Linking.getInitialURL(), LINK_LIMIT_MS).catch(() => null),
   config: { initialRouteName: 'Main', screens: { Emergency: 'urgence' } },
 };
 

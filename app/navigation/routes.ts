@@ -12,7 +12,7 @@ export type Routes = {
   OtherEmergency: undefined;
   Triage: undefined;
   EmergencyCard: { cardId: CardId; resumesTriage?: boolean };
-  EmergencyGuide: { guideId: GuideId };
+  EmergencyGuide: { guideId: GuideId; age?: Age };
   Cpr: { age?: Age };
   Finder: { from: 'home' | 'emergency' };
 

@@ -42,7 +42,7 @@ export function CardSteps({ card }: { card: EmergencyCard }): ReactElement {
         </Card>
       ))}
       {!card.opensCpr && <ToCprButton age={card.age} />}
-      <FullGuideButton guideId={card.linkedGuideId} />
+      <FullGuideButton guideId={card.linkedGuideId} age={card.age} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Picture } from '@/components/pictures/Picture';
 import { AppText, Card, Chip, radii, spacing, useShortScreen, Wrap } from '@/components/ui';
+import type { Age } from '@/src/cpr/age';
 import type { Guide, GuideId, Step } from '@/src/guides/guide';
 import { GUIDES } from '@/src/guides/guides';
 import { useI18n } from '@/src/i18n/I18nProvider';
@@ -13,11 +14,13 @@ const PICTURE_SHARE_OF_HEIGHT = 0.3;
 interface Props {
   guide: Guide;
   step: Step;
+  /** The casualty's, where emergency mode knows it. */
+  age?: Age;
   onOpenGuide: (guideId: GuideId) => void;
   children?: ReactNode;
 }
 
-export function StepCard({ guide, step, onOpenGuide, children }: Props): ReactElement {
+export function StepCard({ guide, step, age, onOpenGuide, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { t, localize } = useI18n();
   const { height } = useWindowDimensions();
@@ -46,7 +49,7 @@ export function StepCard({ guide, step, onOpenGuide, children }: Props): ReactEl
               key={index}
               icon="heart"
               label={t('guides.openCpr')}
-              onPress={() => navigation.navigate('Cpr', { age: link.age }, { pop: true })}
+              onPress={() => navigation.navigate('Cpr', { age: age ?? link.age }, { pop: true })}
             />
           ) : (
             <Chip

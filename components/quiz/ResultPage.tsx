@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Page } from '@/components/layout/Page';
-import { ButtonPair, DOUBLE_TAP_MS } from '@/components/ui';
+import { ButtonPair, useUnlessStray } from '@/components/ui';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
 interface Props {
@@ -15,12 +15,7 @@ interface Props {
 export function ResultPage({ title, worthRetrying, onRetry, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { t } = useI18n();
-  const [shownAt] = useState(() => performance.now());
-
-  // These buttons appear under a finger that may still be tapping.
-  const unlessStray = (action: () => void) => (): void => {
-    if (performance.now() - shownAt >= DOUBLE_TAP_MS) action();
-  };
+  const unlessStray = useUnlessStray();
   const retry = { label: t('common.retry'), onPress: unlessStray(onRetry) };
   const back = { label: t('common.back'), onPress: unlessStray(() => navigation.goBack()) };
 

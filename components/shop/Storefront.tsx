@@ -49,7 +49,7 @@ export function Storefront({ copy, problem, onRefresh }: Props): ReactElement {
       <CategoryChips value={category} onChange={setCategory} />
       <CopyBanner copy={copy} problem={problem} onRefresh={refresh} />
       {!found && <NoMatch matchesElsewhere={matchesElsewhere} onWiden={() => setCategory('all')} />}
-      <Section title={found ? outcome : t('shop.suggestions')}>{null}</Section>
+      <Section title={found ? outcome : t('shop.suggestions')} />
     </ProductGrid>
   );
 }

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { spacing } from './tokens';
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="section" color="textSecondary" style={styles.title}>

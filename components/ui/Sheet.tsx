@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +23,10 @@ interface Props {
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
+  // A screen's sheet must not cover the emergency mode that a shortcut opens over that screen.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [onClose, screen]);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={onClose}>

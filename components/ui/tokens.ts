@@ -57,13 +57,13 @@ export const buttonLooks = {
   night: { ink: 'white', fill: 'nightControl', border: 'nightControl' },
 } as const satisfies Record<string, { ink: ColorName; fill: ColorName; border: ColorName }>;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 40 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxxl: 40 } as const;
 
 export const radii = { xs: 8, sm: 12, md: 14, lg: 18, card: 24, sheet: 28, pill: 999 } as const;
 
 export const targets = { smallest: 44, button: 56, callBar: 64 } as const;
 
-export const durations = { quick: 120, normal: 180, slow: 220 } as const;
+export const durations = { quick: 120, slow: 220 } as const;
 
 /** On a tablet, a screen's content keeps to a column of this width. */
 export const COLUMN_WIDTH = 720;

@@ -1,8 +1,8 @@
 import type { Age } from './age';
 
-export const BEATS_PER_MINUTE = 110;
+const BEATS_PER_MINUTE = 110;
 export const BEAT_MS = 60_000 / BEATS_PER_MINUTE;
-export const BREATHS_MS = 4000;
+const BREATHS_MS = 4000;
 
 export type CprMode = 'breaths' | 'compressionsOnly';
 

@@ -47,9 +47,18 @@ export const NEW_SESSION: CprSession = {
   touchedAt: 0,
 };
 
+/** The session, unless it is left over from another emergency. */
+export function currentSession(session: CprSession, now: number): CprSession {
+  return now - session.touchedAt > FORGET_AFTER_MS[session.status] ? NEW_SESSION : session;
+}
+
 export function nextSession(previous: CprSession, event: CprEvent, now: number): CprSession {
-  const isOver = now - previous.touchedAt > FORGET_AFTER_MS[previous.status];
-  const session = isOver ? NEW_SESSION : previous;
+  const isAppEvent = event.type === 'leftApp' || event.type === 'cameBack';
+  if (isAppEvent && previous.status === 'idle') return previous;
+
+  // Once the assistant is open, the age and mode that it shows hold, however long it has waited.
+  const shown = event.type === 'opened' ? {} : { age: previous.age, mode: previous.mode };
+  const session = { ...currentSession(previous, now), ...shown };
   return { ...session, ...changesFor(session, event, now), touchedAt: now };
 }
 
@@ -71,7 +80,7 @@ function changesFor(session: CprSession, event: CprEvent, now: number): Partial<
     case 'paused':
       return { status: 'paused' };
     case 'stopped':
-      return { status: 'idle', stoppedAt: now };
+      return { status: 'idle', aedPresent: false, stoppedAt: now };
     case 'leftApp':
       return session.status === 'running' ? { status: 'away' } : {};
     case 'cameBack':

@@ -13,13 +13,15 @@ import { finishOnboarding, FRESH_PROGRESS, resetProgress, type Progress } from '
 import { rewardsBetween, type Rewards } from './rewards';
 import { createProgressWriter, readProgress, type ReadProblem } from './storedProgress';
 
+type Rule = (progress: Progress) => Progress;
+
 interface ProgressValue {
   progress: Progress;
   /** Unless it is `read`, changes stay in memory and the stored record is left as it is. */
   status: 'loading' | 'read' | ReadProblem;
   saveFailed: boolean;
   /** Applies a rule, saves the result and returns what it earned. */
-  update: (rule: (progress: Progress) => Progress) => Rewards;
+  update: (rule: Rule) => Rewards;
   /** The only way to replace a record that could not be read. */
   reset: () => void;
   /** Tries the failed read or save again. */
@@ -36,32 +38,40 @@ export function ProgressProvider({ children }: { children: ReactNode }): ReactEl
   const [saveFailed, setSaveFailed] = useState(false);
   // Two updates between two renders must each start from the one before.
   const latest = useRef(progress);
+  // What is done while the record can't be read is done again on it, if it is read after all.
+  const unsaved = useRef<Rule[]>([]);
 
   const hold = useCallback((next: Progress) => {
     latest.current = next;
     setProgress(next);
   }, []);
 
-  const load = useCallback(() => {
-    void readProgress(storage).then((result) => {
-      hold('progress' in result ? result.progress : finishOnboarding(latest.current));
-      setStatus('progress' in result ? 'read' : result.problem);
-    });
-  }, [hold, storage]);
-
-  useEffect(load, [load]);
-
-  function save(): void {
+  const save = useCallback(() => {
     write(latest.current).then(
       () => setSaveFailed(false),
       () => setSaveFailed(true),
     );
-  }
+  }, [write]);
 
-  function update(rule: (progress: Progress) => Progress): Rewards {
+  const load = useCallback(() => {
+    void readProgress(storage).then((result) => {
+      if ('problem' in result) {
+        hold(finishOnboarding(latest.current));
+        return setStatus(result.problem);
+      }
+      hold(unsaved.current.reduce((stored, rule) => rule(stored), result.progress));
+      setStatus('read');
+      if (unsaved.current.length > 0) save();
+    });
+  }, [hold, save, storage]);
+
+  useEffect(load, [load]);
+
+  function update(rule: Rule): Rewards {
     const before = latest.current;
     hold(rule(before));
     if (status === 'read') save();
+    else unsaved.current.push(rule);
     return rewardsBetween(before, latest.current);
   }
 

@@ -34,7 +34,7 @@ export function reviewDueAt(guide: GuideProgress): Date | null {
   return startOfDay(addDays(lastPassedAt, days));
 }
 
-export function isReviewDue(guide: GuideProgress, now: Date): boolean {
+function isReviewDue(guide: GuideProgress, now: Date): boolean {
   const dueAt = reviewDueAt(guide);
   return dueAt !== null && dueAt <= now;
 }

@@ -13,6 +13,7 @@ export function chooseReminder(
   reminderMonths: ReminderMonths,
   now: Date,
 ): Progress {
+  if (reminderMonths === 0) return withProfile(progress, { reminderMonths });
   const lastActivityAt = progress.profile.lastActivityAt ?? now.toISOString();
   return withProfile(progress, { reminderMonths, lastActivityAt, reminderOffered: true });
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useCpr } from '@/src/cpr/CprProvider';
 import { useI18n } from '@/src/i18n/I18nProvider';
 import { useProgress } from '@/src/progress/ProgressProvider';
 import { useServices } from '@/src/services/ServicesContext';
@@ -16,6 +17,7 @@ export function useReminderNotification(): void {
   const { t } = useI18n();
   const { progress, status } = useProgress();
   const { reminderMonths, lastActivityAt } = progress.profile;
+  const { session } = useCpr();
   const allowed = useNotificationsAllowed();
 
   useEffect(() => {
@@ -33,8 +35,8 @@ export function useReminderNotification(): void {
     request.catch(() => undefined);
   }, [allowed, lastActivityAt, notifications, reminderMonths, status, t]);
 
-  useEffect(
-    () => notifications.watchTaps(() => navigation.navigate('ToReview')),
-    [navigation, notifications],
-  );
+  const openReviews = useEffectEvent(() => {
+    if (session.status === 'idle') navigation.navigate('ToReview');
+  });
+  useEffect(() => notifications.watchTaps(() => openReviews()), [notifications]);
 }

@@ -37,3 +37,13 @@ test('leaving the defibrillator’s page ends its pause', () => {
     'running',
   );
 });
+
+test('using the app does not keep a stopped session alive', () => {
+  expect(after(['started', 1], ['stopped', 2], ['cameBack', 25], ['opened', 50]).startedAt).toBe(
+    null,
+  );
+});
+
+test('Stop leaves the defibrillator’s page', () => {
+  expect(after(['started', 1], ['aedArrived', 2], ['stopped', 3]).aedPresent).toBe(false);
+});

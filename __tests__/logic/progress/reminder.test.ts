@@ -28,3 +28,7 @@ test('once a clock that ran years ahead is set back, new activity brings the rem
     reminderDueAt(completeGuide(chosenInTheFuture, 'burns', MONDAY).profile).toDateString(),
   ).toBe('Sun Apr 04 2027');
 });
+
+test('choosing Off does not start the months counting', () => {
+  expect(chooseReminder(FRESH_PROGRESS, 0, MONDAY).profile.lastActivityAt).toBe(null);
+});
