@@ -26,7 +26,6 @@ function Coordinates({ fix }: { fix: Fix }): ReactElement {
   const { latitude, longitude } = spokenCoordinates(fix, i18n);
   return (
     <>
-      <AppText>{t('calling.readOut')}</AppText>
       <Section title={t('calling.latitude')}>
         <AppText variant="display" selectable>
           {latitude}
@@ -38,6 +37,7 @@ function Coordinates({ fix }: { fix: Fix }): ReactElement {
         </AppText>
       </Section>
       <AppText variant="title">{accuracyOf(fix, t)}</AppText>
+      <AppText>{t('calling.readOut')}</AppText>
       <Button
         look="secondary"
         icon="chatbubble-outline"

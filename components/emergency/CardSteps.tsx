@@ -25,17 +25,15 @@ export function CardSteps({ card }: { card: EmergencyCard }): ReactElement {
       {card.steps.map(({ picture, text, detail, tool }, index) => (
         <Card key={picture} style={styles.step}>
           <View style={stacked ? styles.stack : styles.row}>
-            <View style={!stacked && styles.picture}>
-              <Picture id={picture} />
+            <Picture id={picture} style={!stacked && styles.picture} />
+            <View style={!stacked && styles.text}>
               <View style={styles.number}>
                 <AppText variant="control" color="white">
                   {index + 1}
                 </AppText>
               </View>
+              <AppText variant={stacked ? 'title' : 'button'}>{localize(text)}</AppText>
             </View>
-            <AppText variant={stacked ? 'title' : 'button'} style={!stacked && styles.text}>
-              {localize(text)}
-            </AppText>
           </View>
           <AppText>{localize(detail)}</AppText>
           {tool && TOOLS[tool]}
@@ -53,11 +51,9 @@ const styles = StyleSheet.create({
   stack: { flexDirection: 'column-reverse', gap: spacing.sm },
   picture: { width: '46%' },
   number: {
-    position: 'absolute',
-    top: -spacing.xs,
-    left: -spacing.xs,
-    width: 28,
-    height: 28,
+    width: 24,
+    height: 24,
+    marginBottom: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -9,7 +9,7 @@ import { GUIDES } from '@/src/guides/guides';
 import { useI18n } from '@/src/i18n/I18nProvider';
 
 /** Leaves the instruction in view under the picture, on any screen. */
-const PICTURE_SHARE_OF_HEIGHT = 0.3;
+const PICTURE_SHARE_OF_HEIGHT = 0.32;
 
 interface Props {
   guide: Guide;

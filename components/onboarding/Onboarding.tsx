@@ -47,8 +47,8 @@ export function Onboarding({ onDone }: { onDone: () => void }): ReactElement {
         onSwipe={setIndex}
         renderPage={(topic) => (
           <View style={styles.page}>
-            <Card style={styles.frame}>
-              <Picture id={`onboarding-${topic}`} maxHeight={height * 0.3} />
+            <Card style={[styles.frame, { maxWidth: height / 2 }]}>
+              <Picture id={`onboarding-${topic}`} />
             </Card>
             <AppText role="heading" variant="instruction" centered>
               {t(`onboarding.${topic}Title`)}
@@ -66,5 +66,11 @@ export function Onboarding({ onDone }: { onDone: () => void }): ReactElement {
 const styles = StyleSheet.create({
   bar: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   page: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  frame: { marginBottom: spacing.sm, padding: spacing.sm, borderRadius: radii.sheet },
+  frame: {
+    width: '100%',
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.sheet,
+  },
 });

@@ -17,7 +17,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A bundled illustration on its tinted ground, as wide as its parent unless `style` says. */
+/** A bundled illustration, as wide as its parent unless `style` says. */
 export function Picture({ id, decorative = false, maxHeight, style }: Props): ReactElement {
   const { localize } = useI18n();
   const description = decorative ? undefined : PICTURE_DESCRIPTIONS[id];
@@ -27,21 +27,22 @@ export function Picture({ id, decorative = false, maxHeight, style }: Props): Re
       aria-hidden={decorative}
       role="img"
       aria-label={description && localize(description)}
-      style={[styles.ground, style]}
+      style={[
+        styles.frame,
+        maxHeight !== undefined && { maxWidth: maxHeight * ASPECT_RATIO },
+        style,
+      ]}
     >
-      <Image
-        source={illustrations[id]}
-        contentFit="contain"
-        // Yoga takes the height from the width before `maxWidth` applies, so both are capped.
-        style={[styles.image, { maxHeight, maxWidth: maxHeight && maxHeight * ASPECT_RATIO }]}
-      />
+      <Image source={illustrations[id]} contentFit="contain" style={styles.image} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: {
-    alignItems: 'center',
+  // The frame takes the cap: on one view, Yoga would apply the aspect ratio before `maxWidth`.
+  frame: {
+    width: '100%',
+    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: radii.lg,
     backgroundColor: colors.primaryTint,

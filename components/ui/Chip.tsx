@@ -11,10 +11,19 @@ interface Props {
   role?: 'button' | 'switch' | 'radio';
   /** For a switch or a radio. */
   checked?: boolean;
+  /** Leaves the label to screen readers. */
+  iconOnly?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, role = 'button', checked, onPress }: Props): ReactElement {
+export function Chip({
+  label,
+  icon,
+  role = 'button',
+  checked,
+  iconOnly,
+  onPress,
+}: Props): ReactElement {
   const ink = checked ? 'white' : 'primary';
   return (
     <Touchable
@@ -25,9 +34,11 @@ export function Chip({ label, icon, role = 'button', checked, onPress }: Props):
       style={[styles.chip, checked && styles.checked]}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <AppText variant="control" color={ink} style={styles.label}>
-        {label}
-      </AppText>
+      {!iconOnly && (
+        <AppText variant="control" color={ink} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

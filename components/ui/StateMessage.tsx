@@ -16,10 +16,11 @@ interface Props {
 
 /** A loading, empty, offline or error state. */
 export function StateMessage({ icon, title, text, children }: Props): ReactElement {
-  const hasRoomForIcon = !useLargeText();
+  // Large text would push the way out off the screen, so that comes before the explanation.
+  const largeText = useLargeText();
   return (
     <Card style={styles.card}>
-      {hasRoomForIcon && (
+      {!largeText && (
         <View style={styles.disc}>
           {icon === 'spinner' ? (
             <ActivityIndicator color={colors.primary} />
@@ -31,12 +32,13 @@ export function StateMessage({ icon, title, text, children }: Props): ReactEleme
       <AppText role="heading" variant="title" centered>
         {title}
       </AppText>
+      {largeText && children}
       {text ? (
         <AppText color="textSecondary" centered>
           {text}
         </AppText>
       ) : null}
-      {children}
+      {!largeText && children}
     </Card>
   );
 }

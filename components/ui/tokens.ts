@@ -81,7 +81,7 @@ export const typography = {
   instruction: { fontFamily: fonts.bold, fontSize: 25, lineHeight: 31, maxScale: 1.4 },
   title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 27, maxScale: 1.6 },
   bar: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 24, maxScale: 1 },
-  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 23, maxScale: 1.8 },
+  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 23, maxScale: 1.6 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23, maxScale: 2 },
   strong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22, maxScale: 2 },
   control: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18, maxScale: 1.25 },

@@ -45,18 +45,19 @@ async function main(): Promise<void> {
 
   const browser = await launchChromium();
   try {
-    const page = await browser.newPage({
-      viewport,
-      deviceScaleFactor: 2,
-      locale: translator.locale,
-      timezoneId: 'Europe/Paris',
-    });
-    page.on('pageerror', (error) => console.error(error));
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    const visitor = createVisitor(page, translator, { ...values, folder });
     for (const [name, walk] of Object.entries(WALKS)) {
-      if (positionals.length === 0 || positionals.includes(name)) await walk(visitor);
+      if (positionals.length > 0 && !positionals.includes(name)) continue;
+      const page = await browser.newPage({
+        viewport,
+        deviceScaleFactor: 2,
+        locale: translator.locale,
+        timezoneId: 'Europe/Paris',
+      });
+      page.on('pageerror', (error) => console.error(error));
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await walk(createVisitor(page, translator, { ...values, folder }));
+      await page.close();
     }
     console.log(`Saved in ${folder}`);
   } finally {

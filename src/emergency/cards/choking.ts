@@ -105,7 +105,7 @@ export const chokingBaby: EmergencyCard = {
   age: 'baby',
   steps: [
     {
-      picture: 'choking-baby-recognise',
+      picture: 'choking-baby-call',
       text: {
         fr: 'Le bébé tousse fort : laissez-le tousser.',
         en: 'Coughing well: let the baby cough.',

@@ -37,7 +37,7 @@ export const bleeding: EmergencyCard = {
       tool: 'tourniquetGuide',
     },
     {
-      picture: 'tourniquet-time',
+      picture: 'tourniquet-avoid',
       text: { fr: 'Notez l’heure du garrot.', en: 'Note the time of the tourniquet.' },
       detail: { fr: 'Ne le desserrez jamais.', en: 'Never loosen it.' },
       tool: 'tourniquet',
