@@ -87,6 +87,13 @@ test('one tap notes the tourniquet’s time of day', async () => {
   expect(screen.getByText('Tourniquet on at 14:30')).toBeOnTheScreen();
 });
 
+test('the tourniquet’s time still shows when help takes five hours to come', async () => {
+  await openTile('Bleeding');
+  await tap('I have just put it on');
+  await skipMinutes(5 * 60);
+  expect(screen.getByText('Tourniquet on at 14:30')).toBeOnTheScreen();
+});
+
 test.each([
   [9, /^Keep going/],
   [10, /^10 minutes done/],
