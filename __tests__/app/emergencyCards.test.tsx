@@ -85,12 +85,22 @@ test('a call stops a card being read aloud', async () => {
   expect(phone.speech.speaking).toBe(false);
 });
 
-test('a guide reached from a card has no XP, quiz or product', async () => {
-  const phone = await openTile('Bleeding');
+test('a guide reached from a card shows no XP or quiz', async () => {
+  await openTile('Bleeding');
   await tap('See the full guide');
   expect(screen.getByRole('heading', { name: 'Severe bleeding' })).toBeOnTheScreen();
   expect(screen.queryByText(/XP|quiz/)).not.toBeOnTheScreen();
+});
+
+test('a guide reached from a card fetches no product', async () => {
+  const phone = await openTile('Bleeding');
+  await tap('See the full guide');
   expect(phone.catalog.requests).toEqual([]);
+});
+
+test('a guide reached from a card earns no XP', async () => {
+  const phone = await openTile('Bleeding');
+  await tap('See the full guide');
   expect(storedProgress(phone).profile.xp).toBe(0);
 });
 

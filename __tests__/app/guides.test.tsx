@@ -12,10 +12,15 @@ async function launchOnCprGuide() {
   return phone;
 }
 
-test('reaching the last step earns 20 XP and offers the quiz', async () => {
+test('reaching the last step earns 20 XP', async () => {
   const phone = await launchOnCprGuide();
   await readToTheEnd();
   expect(storedProgress(phone).profile.xp).toBe(20);
+});
+
+test('the last step offers the quiz', async () => {
+  await launchOnCprGuide();
+  await readToTheEnd();
   expect(screen.getByRole('button', { name: 'Take the quiz' })).toBeOnTheScreen();
 });
 

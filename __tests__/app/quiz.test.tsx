@@ -41,11 +41,17 @@ test('a 6/6 highlights nothing', async () => {
   expect(screen.queryByText('To review')).not.toBeOnTheScreen();
 });
 
-test('a 4/6 highlights the guide in Guides and on Home', async () => {
+test('a 4/6 highlights the guide in Guides', async () => {
   await launchOnQuiz();
   await answerQuestions('burns', 4);
   await tap('Back');
   expect(screen.getByRole('button', { name: 'To review' })).toHaveTextContent(/Burns/);
+});
+
+test('a 4/6 lists the guide on Home', async () => {
+  await launchOnQuiz();
+  await answerQuestions('burns', 4);
+  await tap('Back');
   await openTab('Home');
   expect(screen.getByRole('button', { name: '4/6' })).toHaveTextContent(/Burns/);
 });

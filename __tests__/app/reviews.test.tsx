@@ -27,6 +27,12 @@ test('the right order and three right answers pass the review', async () => {
   await putInOrder(keySteps);
   await answerQuestions('burns', 3, 3);
   expect(screen.getByText('+20 XP')).toBeOnTheScreen();
+});
+
+test('a passed review gives the date of the next', async () => {
+  await openDueReview();
+  await putInOrder(keySteps);
+  await answerQuestions('burns', 3, 3);
   expect(screen.getByText('Next review on 10 February 2027.')).toBeOnTheScreen();
 });
 

@@ -25,11 +25,17 @@ describe.each([
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  test('is left as it is while the app goes on working', async () => {
-    const phone = await launch(phoneStoring(text));
+  test('does not stop a guide from earning XP', async () => {
+    await launch(phoneStoring(text));
     await openGuide('burns');
     await readToTheEnd();
     expect(screen.getByText('+20 XP')).toBeOnTheScreen();
+  });
+
+  test('is not overwritten by new progress', async () => {
+    const phone = await launch(phoneStoring(text));
+    await openGuide('burns');
+    await readToTheEnd();
     expect(phone.storage.items.get(PROGRESS_KEY)).toBe(text);
   });
 });

@@ -36,10 +36,15 @@ test('the beep helps at first, then stops', async () => {
   expect(phone.sound.playing).toBe(null);
 });
 
-test('thirty steady seconds score 100%, with their plot', async () => {
+test('thirty steady seconds score 100%', async () => {
   await openTrainer();
   await tapAt(110, 30);
   expect(screen.getByText('100%')).toBeOnTheScreen();
+});
+
+test('the result plots the rate', async () => {
+  await openTrainer();
+  await tapAt(110, 30);
   expect(screen.getByRole('img', { name: /plot of your rate/ })).toBeOnTheScreen();
 });
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { aed, OFFICE_HOURS, SUNDAYS_ONLY } from '../../support/aeds';
-import { launch, press, tap } from '../../support/app';
+import { press, tap } from '../../support/app';
+import { startCpr } from '../../support/emergency';
 import { openFinder, phoneNear, tileRequests, walkTo } from '../../support/finder';
 
 const markers = () => screen.getAllByTestId('marker', { includeHiddenElements: true });
@@ -39,9 +40,13 @@ test('with nothing within 10 km, the finder says so', async () => {
   expect(screen.getByText('No defibrillator listed nearby')).toBeOnTheScreen();
 });
 
-test('a closed device is listed but is not the answer', async () => {
+test('a closed device is not the answer', async () => {
   await openFinder(phoneNear(aed('Chapel', 50, { hours: SUNDAYS_ONLY }), aed('Hotel', 200)));
   expect(screen.getByText('200 m in a straight line')).toBeOnTheScreen();
+});
+
+test('a closed device is still listed', async () => {
+  await openFinder(phoneNear(aed('Chapel', 50, { hours: SUNDAYS_ONLY }), aed('Hotel', 200)));
   expect(listRow('Chapel')).toHaveTextContent(/Probably closed/);
 });
 
@@ -128,12 +133,14 @@ test('the source is credited with its date', async () => {
   expect(screen.getByText(/Géo’DAE.*Licence Ouverte 2.0, as of 4 January 2027/)).toBeOnTheScreen();
 });
 
-test('a running beat goes on in the finder, which tells a lone rescuer to stay', async () => {
-  const phone = await launch(phoneNear(aed('Hotel', 100)));
-  await tap(/^Emergency/);
-  await tap(/Cardiac arrest/);
-  await tap('Start');
+test('a running beat goes on in the finder', async () => {
+  const phone = await startCpr(phoneNear(aed('Hotel', 100)));
+  await tap('Find a defibrillator');
+  expect(phone.sound.playing).toBe('30-to-2');
+});
+
+test('the finder tells a lone rescuer to stay', async () => {
+  await startCpr(phoneNear(aed('Hotel', 100)));
   await tap('Find a defibrillator');
   expect(screen.getByText(/Keep compressing, don’t leave/)).toBeOnTheScreen();
-  expect(phone.sound.playing).not.toBeNull();
 });

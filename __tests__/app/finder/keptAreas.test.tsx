@@ -89,11 +89,17 @@ test('an area stores the middle of its cell, not the position', async () => {
   expect(centre).toEqual({ lat: expect.closeTo(48.8625, 6), lon: expect.closeTo(2.3375, 6) });
 });
 
-test('a download that fails says so and keeps nothing', async () => {
+test('a download that fails says so', async () => {
   const phone = await openAreas(phoneNear());
   phone.catalog.health = 'failing';
   await keepWork();
   expect(screen.getByText(/The area couldn’t be saved/)).toBeOnTheScreen();
+});
+
+test('a download that fails keeps nothing', async () => {
+  const phone = await openAreas(phoneNear());
+  phone.catalog.health = 'failing';
+  await keepWork();
   expect(finderKeys(phone)).toEqual([]);
 });
 

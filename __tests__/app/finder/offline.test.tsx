@@ -21,9 +21,13 @@ function openFinderOffline() {
   return openFinder(phone);
 }
 
-test('offline with no copy, the finder says so and keeps the call buttons', async () => {
+test('offline with no copy, the finder says so', async () => {
   await openFinderOffline();
   expect(screen.getByText(UNREADABLE)).toBeOnTheScreen();
+});
+
+test('offline with no copy, the finder keeps the call buttons', async () => {
+  await openFinderOffline();
   expect(screen.getByRole('button', { name: /Call 15/ })).toBeOnTheScreen();
 });
 

@@ -14,9 +14,13 @@ function openFinderWith({ access = 'granted', fix = fixAt(0) }) {
   return openFinder(phone);
 }
 
-test('with the permission denied, the finder explains and leads to Settings', async () => {
-  const phone = await openFinderWith({ access: 'denied' });
+test('with the permission denied, the finder says so', async () => {
+  await openFinderWith({ access: 'denied' });
   expect(screen.getByText('Location isn’t allowed')).toBeOnTheScreen();
+});
+
+test('with the permission denied, the finder leads to Settings', async () => {
+  const phone = await openFinderWith({ access: 'denied' });
   await tap('Open Settings');
   expect(phone.links.opened).toEqual(['settings']);
 });

@@ -53,12 +53,19 @@ test('only the first four reviews earn XP', () => {
   expect(passReviewsOnTime(afterBurnsQuiz(6), 6).profile.xp).toBe(110);
 });
 
-test.each([
+describe.each([
   ['passed early', PASSED, new Date('2027-01-10T23:59:00+01:00')],
   ['failed', FAILED, A_MONTH_LATER],
-])('a review %s earns nothing and stays due on its date', (_, result, now) => {
-  const progress = recordReview(afterBurnsQuiz(6), 'burns', result, now);
-  expect([progress.profile.xp, dueDay(progress)]).toEqual([30, 'Mon Jan 11 2027']);
+])('a review %s', (_, result, now) => {
+  const reviewed = () => recordReview(afterBurnsQuiz(6), 'burns', result, now);
+
+  test('adds nothing to the quiz’s 30 XP', () => {
+    expect(reviewed().profile.xp).toBe(30);
+  });
+
+  test('stays due on its date', () => {
+    expect(dueDay(reviewed())).toBe('Mon Jan 11 2027');
+  });
 });
 
 test('setting the clock back does not make a review count twice', () => {
