@@ -36,4 +36,5 @@ const onPhone = (platform) => ({
 module.exports = {
   projects: [onNode('logic'), onPhone('ios'), onPhone('android'), onNode('server')],
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '500MB',
 };
