@@ -42,17 +42,8 @@ export function bareTorso(person: Person, pose: Partial<FrontPose> = {}): FrontF
   );
 }
 
-/** An adult's pads: under the person's right collarbone, and on their left side below the armpit. */
-export function padPlacements({ person, on, rotate, scale }: FrontFigure): [Placement, Placement] {
-  const { chest } = builds[person.build].width;
-  return [
-    { at: on(-chest * 0.52, 0.92), rotate, scale },
-    { at: on(chest * 0.76, 0.54), rotate: rotate + 8, scale },
-  ];
-}
-
 /** Two stacked hands with laced fingers, seen from the fingertips. `at` is under the lower heel. */
-export function lacedHands(person: Person, placement: Placement): Drawing {
+function lacedHands(person: Person, placement: Placement): Drawing {
   const skin = person.gloves ?? person.skin;
   const fingers = [-5.7, -1.9, 1.9, 5.7].map((x) =>
     openCapsule([x * 0.9, -10], 1.7, [x, -3.6], 1.5),

@@ -1,4 +1,5 @@
 export const colours = {
+  foil: '#D9B44A',
   ink: '#1E293B',
   page: '#EFF6FF',
   shadow: '#DBEAFE',

@@ -20,7 +20,7 @@ export function box([x, y]: Point, width: number, height: number, radius = 0): P
 export const polygon = (points: readonly Point[]): Path => `M${points.join(' L')}Z`;
 
 /** Smooth segments from the first point, where the pen already is, through the others. */
-export function through(points: readonly Point[]): string {
+function through(points: readonly Point[]): string {
   const segments = points.slice(1).map((end, index) => {
     const start = points[index] ?? end;
     const before = points[index - 1] ?? start;

@@ -6,7 +6,7 @@ import { box, circle } from './paths';
 
 const { charcoal, green, ink, paleGrey, red, water, white, wood } = colours;
 const BOLT = 'M2,-9 L-5,1.5 H-0.8 L-2,9 L5,-2 H0.8Z';
-const HEART = 'M0,15 C-25,-1 -13,-20 0,-9 C13,-20 25,-1 0,15Z';
+export const HEART = 'M0,15 C-25,-1 -13,-20 0,-9 C13,-20 25,-1 0,15Z';
 
 /** 30 by 54. In a hand, use a scale of about 0.45. */
 export function phone({

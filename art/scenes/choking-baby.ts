@@ -6,7 +6,9 @@ import {
   circle,
   clip,
   colours,
+  dashed,
   ellipse,
+  fill,
   floorShadow,
   forbidden,
   forearm,
@@ -14,11 +16,11 @@ import {
   halo,
   inset,
   label,
-  pain,
   phone,
   place,
   shape,
   shift,
+  sound,
   text,
   type Drawing,
   type Point,
@@ -32,8 +34,8 @@ import {
   faceUp,
   father,
   infant,
-} from './parts/baby-on-lap';
-import { thumbsFromAbove } from './parts/baby-thumbs';
+} from './parts/babyOnLap';
+import { thumbsFromAbove } from './parts/babyThumbs';
 
 const BLUE_LIPS = '#5B6FC4';
 
@@ -43,6 +45,15 @@ const block = (at: Point, digit: string, colour: string): Drawing => [
   shape(box(at, 12, 12, 2), colour),
   text(at, digit, 8, colours.white),
 ];
+
+/** A struck-through loudspeaker: the baby makes no sound. */
+const silence = (at: Point): Drawing =>
+  place({ at }, [
+    fill(circle([0, 0], 36), colours.white),
+    fill('M-22,-8 H-12 L2,-19 V19 L-12,8 H-22Z', colours.charcoal),
+    sound([2, 0], 0, 1.2, colours.charcoal),
+    forbidden([0, 0], 36),
+  ]);
 
 function recognise(): Drawing {
   const baby = frontFigure(infant, {
@@ -61,11 +72,11 @@ function recognise(): Drawing {
       block([-42, -7], '2', colours.orange),
       baby.all,
       place(baby.onHead, band(ellipse([0, 11.9], 3.4, 3.8), BLUE_LIPS, 1.5)),
-      pain(baby.at.head, 15, [-185, -155, -25, 5]),
       bead([34, 12], colours.red),
       bead([46, 10], colours.teal),
       bead([53, 7], colours.red),
     ]),
+    silence([296, 48]),
   ];
 }
 
@@ -77,7 +88,8 @@ function layFaceDown(): Drawing {
   return [
     camera({ on: [-56, -54], zoom: 2 }, hold),
     inset({ at: [82, 82], radius: 68, on: shift(faceDownBaby.at.chin, -4, -3), zoom: 3.3 }, hold),
-    arrow([110, 222], [62, 244]),
+    dashed('M96,170 H172'),
+    arrow([106, 174], [106, 218]),
   ];
 }
 
@@ -115,6 +127,7 @@ function call(): Drawing {
     scale: 0.9,
     face: 'crying',
     leftArm: { to: [-6, -60], bend: 'down' },
+    rightArm: { elbow: [39, -50], to: [27, -48] },
     leftLeg: { knee: [8, -22], to: [8, -8] },
     rightLeg: { knee: [24, -19], to: [22, -5] },
   });

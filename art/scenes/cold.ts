@@ -40,7 +40,6 @@ import { woollyHat, wrappedBottle } from './parts/bodyTemperature';
 import { drips } from './parts/waterside';
 import { snowflake, snowShelter } from './parts/weather';
 
-const FOIL = '#D9B44A';
 const FROSTBITE = '#A9B8DD';
 const lina = rescuer('lina', { sleeves: 'long' });
 const karim = casualty('karim');
@@ -106,7 +105,7 @@ function shelter(): Drawing {
 }
 
 const glint = (at: Point): Drawing =>
-  line(`M${at} l6,-7 l3,6 l7,-7`, mix(FOIL, colours.white, 0.75), 2);
+  line(`M${at} l6,-7 l3,6 l7,-7`, mix(colours.foil, colours.white, 0.75), 2);
 
 function wrap(): Drawing {
   const man = lying(karim, [200, 256], { face: 'worried' });
@@ -121,8 +120,8 @@ function wrap(): Drawing {
       helper.all,
       shape(box([196, 262], 278, 12, 6), colours.green),
       man.core,
-      shape(box(man.on(0, 0.96), 34, 37, 10), FOIL),
-      blanket(man, FOIL),
+      shape(box(man.on(0, 0.96), 34, 37, 10), colours.foil),
+      blanket(man, colours.foil),
       [156, 204, 256, 296].map((x) => glint([x, 248])),
       woollyHat(man),
     ]),
@@ -147,7 +146,7 @@ function warmBottles(): Drawing {
     woollyHat(man),
     [false, true].map((mirror) =>
       place({ at: [0, 0], mirror }, [
-        shape('M104,-84 Q70,-60 62,-14 Q40,20 -40,30 V60 H84Z', FOIL),
+        shape('M104,-84 Q70,-60 62,-14 Q40,20 -40,30 V60 H84Z', colours.foil),
         line('M54,-68 q-4,-5 0,-10 t0,-10 M62,-64 q-4,-5 0,-10 t0,-10', colours.orange, 2),
         glint([70, -24]),
         glint([44, 26]),

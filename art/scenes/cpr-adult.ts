@@ -9,6 +9,7 @@ import {
   floorShadow,
   forbidden,
   frontFigure,
+  inset,
   kneelingFront,
   label,
   lying,
@@ -21,6 +22,7 @@ import {
   sound,
   stopwatch,
   target,
+  tick,
   walking,
   type Drawing,
   type Scenes,
@@ -134,7 +136,7 @@ function keepGoing(): Drawing {
   ];
 }
 
-function avoid(): Drawing {
+function rollingOntoSide(): Drawing {
   const man = frontFigure(casualty('marc'), {
     hips: [205, 236],
     lean: -90,
@@ -152,16 +154,33 @@ function avoid(): Drawing {
     rightArm: { to: shift(man.right.hip, 4, -8), hand: 'grip' },
   });
   return [
-    camera({ on: [202, 204], zoom: 0.96 }, [
-      floorShadow([200, 262], 230, 44),
-      helper.core,
+    floorShadow([200, 262], 230, 44),
+    helper.core,
+    man.all,
+    helper.leftArm,
+    helper.rightArm,
+    sound(shift(man.at.mouth, -8, -18), -110),
+    arrow([240, 186], [256, 236], { bow: 12 }),
+  ];
+}
+
+/** Compressions stand beside the ring, which alone would forbid the side position for everyone. */
+function avoid(): Drawing {
+  const man = lying(casualty('marc'), [200, 260], { face: 'gasping' });
+  const helper = twoHanded(rescuer('awa'), man.at.breastbone);
+  const ring = { at: [292, 110], radius: 94 } as const;
+  return [
+    camera({ on: [200, 260], at: [174, 278], zoom: 1.25 }, [
+      floorShadow([204, 258], 265, 22),
+      helper.behind,
       man.all,
-      helper.leftArm,
-      helper.rightArm,
-      sound(shift(man.at.mouth, -8, -18), -110),
-      arrow([240, 186], [256, 236], { bow: 12 }),
+      helper.inFront,
+      sound(shift(man.at.mouth, -2, -2), -110),
+      arrow(shift(man.at.breastbone, 21, -36), shift(man.at.breastbone, 21, -4)),
     ]),
-    forbidden(),
+    tick([40, 70], 22),
+    inset({ ...ring, on: [184, 194], zoom: 0.74 }, rollingOntoSide()),
+    forbidden(ring.at, ring.radius),
   ];
 }
 

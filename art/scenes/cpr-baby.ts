@@ -28,8 +28,8 @@ import {
   type SideFigure,
   type SidePose,
 } from '../kit';
-import { airwayHands, lyingBaby, table } from './parts/baby-lying';
-import { thumbsFromAbove, thumbsInProfile } from './parts/baby-thumbs';
+import { airwayHands, lyingBaby, table } from './parts/babyLying';
+import { thumbsFromAbove, thumbsInProfile } from './parts/babyThumbs';
 
 const awa = rescuer('awa');
 const noah = casualty('noah');
@@ -48,7 +48,7 @@ function response(): Drawing {
   const baby = lyingBaby(noah);
   const helper = standingAtFeet({
     face: 'speaking',
-    nearArm: { to: shift(baby.at.navel, 2, 0), hand: 'edge', angle: 176 },
+    nearArm: { to: shift(baby.at.navel, 1, 8), hand: 'edge', angle: 176 },
   });
   return camera({ on: [10, -54], zoom: 2.05 }, [
     helper.core,
@@ -98,10 +98,13 @@ function atTheTable(): Drawing {
   return [helper.farArm, helper.core, table(-110, 50), baby.all, helper.nearArm, hands];
 }
 
+const pressArrow = arrow([-23, -54], [-23, -30], { width: 4.5 });
+
 function call(): Drawing {
   return [
     camera({ on: [-14, -52], zoom: 1.88 }, [
       atTheTable(),
+      pressArrow,
       phone({ at: [-90, -19.5], number: '15', speaker: true, scale: 0.7 }),
     ]),
     label([42, 36], '15', { size: 20 }),
@@ -149,7 +152,7 @@ function keepGoing(): Drawing {
   const karim = bystander('karim');
   const witness = sideFigure(karim, {
     ...walking(karim, { at: [-146, 102] }),
-    nearArm: { to: [-96, -68], hand: 'grip', angle: 10 },
+    nearArm: { to: [-97, -68], hand: 'fist', angle: 20 },
     farArm: { to: [-162, -14] },
   });
   return [
@@ -157,6 +160,7 @@ function keepGoing(): Drawing {
       witness.farArm,
       witness.core,
       atTheTable(),
+      pressArrow,
       defibrillator({ at: [-94, -43], scale: 0.6 }),
       witness.nearArm,
     ]),

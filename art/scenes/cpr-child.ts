@@ -111,6 +111,7 @@ function keepGoing(): Drawing {
       ),
       compressions(),
     ]),
+    arrow([146, 146], [146, 204], { width: 9 }),
     label([176, 38], '15 : 2', { size: 28 }),
   ];
 }

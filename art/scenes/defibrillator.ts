@@ -7,7 +7,6 @@ import {
   cable,
   camera,
   casualty,
-  CENTRE,
   circle,
   clip,
   colours,
@@ -32,6 +31,7 @@ import {
   sound,
   standingFront,
   stopwatch,
+  tick,
   WIDTH,
   type Drawing,
   type Placement,
@@ -46,6 +46,8 @@ import {
   wipingChest,
   wiredUp,
 } from './parts/defibrillation';
+
+const BOLT = 'M6,-26 L-14,4 H-2 L-6,26 L14,-6 H2Z';
 
 const helper = rescuer('marc');
 const witness = bystander('lina');
@@ -81,7 +83,7 @@ function bareChest(): Drawing {
     patient.all,
     openShirt(patient),
     wipingChest(helper, patient),
-    arrow([170, 254], [230, 254], { bothWays: true }),
+    arrow([160, 205], [228, 193], { bothWays: true }),
   ];
 }
 
@@ -149,7 +151,7 @@ function standClear(): Drawing {
     warning.all,
     backingOff.all,
     wiredUp(woman, [166, 240], machine, 22).all,
-    place({ at: [358, 184] }, shape('M6,-26 L-14,4 H-2 L-6,26 L14,-6 H2Z', colours.red)),
+    place({ at: [358, 184] }, shape(BOLT, colours.red)),
   ];
 }
 
@@ -164,27 +166,39 @@ function resume(): Drawing {
       pressing.inFront,
     ]),
     arrow([206, 100], [206, 170], { width: 9 }),
-    stopwatch({ at: [44, 46], scale: 0.9 }),
+    stopwatch({ at: [44, 46], scale: 0.9, elapsed: 1 }),
     label([124, 46], '≈ 2 min', { size: 19 }),
   ];
 }
 
+/** A pad still stuck at its left end, which a hand lifts by the other. Drawn around its centre. */
+const peelingPad: Drawing = [
+  dashed(box([2, 0], 21, 12, 3), colours.white, 1.6),
+  cable([-8, 2], [-34, 16], 2),
+  shape(
+    'M-5.5,-6 Q1,-6 3,-14 L11,-8 Q7,6 -5.5,6 Q-8.5,6 -8.5,3 V-3 Q-8.5,-6 -5.5,-6Z',
+    colours.white,
+  ),
+  place({ at: [-0.5, -1.5], rotate: 55, scale: 0.2 }, fill(BOLT, colours.red)),
+  forearm(helper, { from: [60, -24], to: [7, -10], hand: 'pinch', scale: 0.8 }),
+  arrow([7, 12], [21, 3], { bow: -2, width: 2 }),
+];
+
+/** The pads left in place stand beside the ring, which alone would read as "no pads". */
 function avoid(): Drawing {
-  const patient = bareTorso(woman, { hips: [200, 304] });
+  const patient = bareTorso(woman, { hips: [90, 310], scale: 2.2 });
   const { upper, lower, slippedStrap } = padsOnWoman(patient);
-  const peeled = shift(lower.at, 50, -50);
+  const ring = { at: [286, 150], radius: 100 } as const;
   return [
-    inset({ at: CENTRE, radius: 132, on: [216, 150], zoom: 0.94 }, [
-      patient.all,
-      slippedStrap,
-      cable(upper.at, [80, 240], -10),
-      pad(upper),
-      place(lower, dashed(box([0, 0], 12, 17, 3), colours.white, 2)),
-      cable(peeled, [300, 300], 4),
-      pad({ ...lower, at: peeled, rotate: 36 }),
-      forearm(helper, { from: [400, 50], to: shift(peeled, 8, -12), hand: 'pinch', scale: 2 }),
-    ]),
-    forbidden(),
+    patient.all,
+    slippedStrap,
+    cable(upper.at, [-10, 250], 0),
+    cable(lower.at, [-10, 270], 16),
+    pad(upper),
+    pad(lower),
+    tick([160, 44], 22),
+    inset({ ...ring, on: [-1, 4], zoom: 3.7 }, [fill(circle([0, 0], 40), woman.skin), peelingPad]),
+    forbidden(ring.at, ring.radius),
   ];
 }
 

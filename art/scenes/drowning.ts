@@ -15,6 +15,7 @@ import {
   lying,
   pad,
   pain,
+  phone,
   shade,
   shape,
   shift,
@@ -67,7 +68,7 @@ function compress(): Drawing {
       [172, 244],
       [300, 260],
     ]),
-    arrow([186, 140], [186, 216], { width: 9 }),
+    arrow([152, 172], [152, 222], { width: 9 }),
     label([290, 50], '30 : 2', { size: 28 }),
   ];
 }
@@ -84,7 +85,7 @@ function dryChest(): Drawing {
     patient.all,
     openShirt(patient),
     wipingChest(helper, patient),
-    arrow([120, 256], [180, 256], { bothWays: true }),
+    arrow([108, 199], [176, 187], { bothWays: true }),
     spots.map((at) => [cable(at, machine.at, 0), pad({ at, scale: 2.3 })]),
     device(machine),
   ];
@@ -93,12 +94,12 @@ function dryChest(): Drawing {
 function onSide(): Drawing {
   const patient = recoveryPosition(man, [206, 240]);
   const watcher = sideFigure(helper, {
-    ...sittingOnHeels(helper, { at: [224, 208], facing: 'left' }),
+    ...sittingOnHeels(helper, { at: [228, 222], facing: 'left' }),
     lean: 44,
     face: 'worried',
     headTilt: -6,
     nearArm: { to: shift(patient.right.shoulder, 12, -4), hand: 'flat' },
-    farArm: { to: [186, 190] },
+    farArm: { to: [190, 204] },
   });
   return [
     shore(64, 124),
@@ -159,7 +160,7 @@ function warm(): Drawing {
         0.5,
       ),
     ]),
-    label([350, 42], '15', { size: 24 }),
+    phone({ at: [326, 62], number: '15', speaker: true, scale: 1.7 }),
   ];
 }
 
@@ -176,7 +177,7 @@ function avoid(): Drawing {
   });
   const back = patient.at.shoulderBlades;
   const slapper = sideFigure(helper, {
-    ...sittingOnHeels(helper, { at: [238, 232], facing: 'left' }),
+    ...sittingOnHeels(helper, { at: [242, 242], facing: 'left' }),
     lean: 42,
     face: 'worried',
     headTilt: -10,

@@ -1,8 +1,10 @@
 import {
+  arrow,
   backFigure,
   camera,
   casualty,
   colours,
+  dashed,
   forearm,
   frontFigure,
   halo,
@@ -12,14 +14,15 @@ import {
   shift,
   sideFigure,
   sound,
+  tick,
   cable,
   type Drawing,
   type FrontFigure,
   type FrontPose,
   type Scenes,
 } from '../kit';
-import { babyOnSide } from './parts/baby-in-arms';
-import { airwayHands, lyingBaby, table } from './parts/baby-lying';
+import { babyOnSide } from './parts/babyInArms';
+import { airwayHands, lyingBaby, table } from './parts/babyLying';
 
 function age(): Drawing {
   const helper = sideFigure(rescuer('marc'), {
@@ -27,21 +30,28 @@ function age(): Drawing {
     hips: [0, 0],
     headTilt: 20,
     nearArm: { elbow: [18, -32], to: [66, -42], hand: 'edge', angle: -18, flip: true },
-    farArm: { to: [42, -52], hand: 'hidden' },
+    farArm: { elbow: [16, -48], to: [42, -54], hand: 'edge', angle: -4 },
   });
   const baby = sideFigure(casualty('maya'), {
     facing: 'left',
-    hips: [27, -44],
+    hips: [27, -42],
     lean: -82,
     scale: 0.85,
-    nearArm: { to: [38, -58], bend: 'down' },
-    farArm: { to: [46, -72] },
+    nearArm: { to: [32, -42] },
+    farArm: { to: [32, -44] },
     nearLeg: { knee: [19, -59], to: [7, -52] },
     farLeg: { knee: [23, -62], to: [10, -60] },
   });
   return [
     halo([200, 160], 140),
-    camera({ on: [30, -70], zoom: 2.25 }, [helper.core, helper.nearArm, baby.all]),
+    camera({ on: [30, -70], zoom: 2.25 }, [
+      helper.farArm,
+      helper.core,
+      helper.nearArm,
+      baby.all,
+      dashed('M16,-26 V-12 M83,-42 V-12'),
+      arrow([17, -17], [82, -17], { bothWays: true, width: 2.6 }),
+    ]),
   ];
 }
 
@@ -68,6 +78,8 @@ function pads(): Drawing {
 const onSide = (): Drawing => [
   halo([200, 160], 140),
   camera({ on: [2, -70], zoom: 2.25 }, babyOnSide()),
+  sound([132, 222], 115, 1.9, colours.blue),
+  tick([320, 70], 24),
 ];
 
 function onBack(): Drawing {
@@ -79,6 +91,7 @@ function onBack(): Drawing {
     baby.all,
     forearm(awa, { ...onHead, from: [-100, -24] }),
     forearm(awa, { ...onChin, from: [12, -86], angle: 132 }),
+    dashed(`M${shift(baby.at.ear, -15, 0)} h64`),
     sound(shift(baby.at.nose, 0, -1), -96, 0.8, colours.blue),
   ]);
 }

@@ -43,7 +43,6 @@ import { stepladder } from './parts/stepladder';
 
 const henri = casualty('henri', { shorts: true });
 const lina = rescuer('lina');
-const FOIL = '#D9B44A';
 
 const swelling = ({ skin }: Person, at: Point, radius: number): Drawing => [
   shape(ellipse(at, radius * 1.4, radius), mix(skin, colours.red, 0.25)),
@@ -105,7 +104,7 @@ function call(): Drawing {
       stepladder({ at: [284, 198], rotate: 97, scale: 0.6 }),
       helper.all,
       man.core,
-      blanket(man, FOIL),
+      blanket(man, colours.foil),
       [160, 212, 268].map((x) => line(`M${x},252 l12,-18 m-4,18 l7,-11`, colours.white, 2.4)),
     ]),
     label([272, 52], '15', { size: 24 }),

@@ -114,7 +114,6 @@ function call(): Drawing {
       helper.nearArm,
       clip(circle(helper.far.hand, 20), helper.farArm),
       drips([man.on(-20, 0.8), man.on(-24, 0.6), man.on(-22, 0.4)], 0.6),
-      wrappedIce({ at: man.on(-10, 1.24), scale: 0.8 }),
     ]),
     label([320, 80], '15', { size: 36 }),
   ];

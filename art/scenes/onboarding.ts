@@ -35,7 +35,7 @@ import {
   passedQuiz,
   plaster,
   sparkle,
-} from './parts/onboarding-props';
+} from './parts/onboardingProps';
 
 const { blue, ink, red, teal, yellow } = colours;
 

@@ -15,6 +15,7 @@ import {
   frontFigure,
   inset,
   kneelingFront,
+  HEART,
   label,
   line,
   phone,
@@ -53,7 +54,6 @@ const legs = legsFromAbove(marc);
 const { tie, wound } = thighSites(legs.hurt);
 const man = lyingInShorts(marc, [200, 260], 'pain');
 const inProfile = thighSites(man.near);
-const HEART = 'M0,15 C-25,-1 -13,-20 0,-9 C13,-20 25,-1 0,15Z';
 
 /** The legs from the waist to below the knees. The care is drawn around the tourniquet's place. */
 const thighCloseUp = (care: Drawing): Drawing =>
@@ -118,7 +118,8 @@ function tieRod(): Drawing {
     ]),
     arrow([70, 206], [26, 240]),
     arrow([314, 212], [358, 246]),
-    label([192, 262], '× 2', { size: 22 }),
+    arrow([146, 74], [146, 176], { bow: -22, width: 5 }),
+    label([92, 112], '× 2', { size: 22 }),
   ];
 }
 

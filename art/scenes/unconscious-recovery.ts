@@ -22,7 +22,7 @@ import {
   type Point,
   type Scenes,
 } from '../kit';
-import { babyOnSide } from './parts/baby-in-arms';
+import { babyOnSide } from './parts/babyInArms';
 import { recoveryPosition } from './parts/recoveryPosition';
 
 const lina = casualty('lina', { hair: 'bob' });

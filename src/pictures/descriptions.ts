@@ -33,6 +33,18 @@ const OUTSIDE_GUIDES: Descriptions = {
     fr: 'Un adulte debout, les mains à la gorge.',
     en: 'A standing adult with hands at their throat.',
   },
+  'emergency-cough-adult': {
+    fr: 'Un adulte tousse fort ; le sauveteur l’encourage sans le toucher.',
+    en: 'An adult coughs hard; the rescuer encourages them without touching.',
+  },
+  'emergency-cough-child': {
+    fr: 'Un enfant tousse fort ; le sauveteur l’encourage sans le toucher.',
+    en: 'A child coughs hard; the rescuer encourages them without touching.',
+  },
+  'emergency-cough-baby': {
+    fr: 'Un bébé assis tousse fort, sans que personne le touche.',
+    en: 'A seated baby coughs hard, with nobody touching them.',
+  },
   'emergency-child-back-blows': {
     fr: 'Assis, le sauveteur tient un enfant à plat ventre sur sa cuisse et frappe entre les omoplates du talon de la main.',
     en: 'The seated rescuer holds a child face down across one thigh and strikes between the shoulder blades with the heel of the hand.',

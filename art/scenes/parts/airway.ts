@@ -147,7 +147,7 @@ export function givingBreaths(helper: Person, person: Person, at: Point = FLOOR)
     patient,
     all: [
       stoopOver(helper, patient, { head, face: 'calm', foreheadHand, pinch }),
-      arrow(shift(patient.at.breastbone, 12, -2), shift(patient.at.breastbone, 12, -24), {
+      arrow(shift(patient.at.breastbone, 5, 8), shift(patient.at.breastbone, 5, -12), {
         width: 3.4,
       }),
     ],

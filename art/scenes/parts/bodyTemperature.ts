@@ -23,7 +23,8 @@ const { blue, grey, orange, paleGrey, red, slate, teal, water, white } = colours
 /** Ice knotted in a cloth, 22 across. */
 export const wrappedIce = (placement: Placement): Drawing =>
   place(placement, [
-    shape(['M0,-7 L-6,-15 L0,-13 L6,-15Z', box([0, 0], 21, 18, 7)], white),
+    shape(['M0,-7 L-6,-15 L0,-13 L6,-15Z', box([0, 0], 21, 18, 7)], mix(teal, white, 0.7)),
+    band('M-4,-8 H4', teal, 2.4),
     place({ at: [0, 0], scale: 0.55 }, snowflake([0, 0])),
   ]);
 

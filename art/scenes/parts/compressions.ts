@@ -69,11 +69,10 @@ export function oneHanded(person: Person, { at }: SideFigure): Compressions {
     headView: 'right',
     headTilt: 22,
     leftArm: {
-      to: shift(at.forehead, -1, -1),
+      to: shift(at.forehead, -6, 0),
       elbow: from(spine - 34, -38),
       hand: 'flat',
-      angle: 84,
-      flip: true,
+      angle: 96,
     },
     rightArm: {
       to: at.breastbone,

@@ -1,8 +1,10 @@
 import {
-  arrow,
   builds,
+  colours,
   floorShadow,
+  line,
   lying,
+  place,
   shift,
   sideFigure,
   sittingOnHeels,
@@ -16,12 +18,12 @@ export function shakingShoulders(helper: Person, person: Person): Drawing {
   const patient = lying(person, [130 + builds[person.build].trunk, 260]);
   const { shoulder } = patient.near;
   const figure = sideFigure(helper, {
-    ...sittingOnHeels(helper, { at: shift(shoulder, 74, -14), facing: 'left' }),
-    lean: 58,
+    ...sittingOnHeels(helper, { at: shift(shoulder, 74, -2), facing: 'left' }),
+    lean: 48,
     face: 'speaking',
     headTilt: -14,
     nearArm: { to: shift(shoulder, 7, 1), hand: 'grip', angle: 112 },
-    farArm: { to: shift(shoulder, 1, -6), hand: 'grip', angle: 100 },
+    farArm: { to: shift(shoulder, 9, -4), hand: 'grip', angle: 100 },
   });
   return [
     floorShadow([200, 248], 275, 50),
@@ -30,6 +32,9 @@ export function shakingShoulders(helper: Person, person: Person): Drawing {
     patient.all,
     figure.nearArm,
     sound(shift(figure.at.mouth, -4, 4), 115, 0.9),
-    arrow(shift(shoulder, -18, 28), shift(shoulder, 22, 28), { bothWays: true, width: 3.5 }),
+    place(
+      { at: [shoulder[0] + 4, 269] },
+      line('M-16,0 l4,-4 l6,7 l6,-7 l6,7 l6,-7 l4,4', colours.red, 2.4),
+    ),
   ];
 }

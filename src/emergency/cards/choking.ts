@@ -1,7 +1,7 @@
 import type { CardStep, EmergencyCard } from './card';
 
 const encourageCoughing: CardStep = {
-  picture: 'choking-recognise',
+  picture: 'emergency-cough-adult',
   text: {
     fr: 'La victime tousse ou parle : faites-la tousser.',
     en: 'Coughing or speaking: tell them to keep coughing.',
@@ -70,7 +70,7 @@ export const chokingChild: EmergencyCard = {
   opensCpr: true,
   age: 'child',
   steps: [
-    { ...encourageCoughing, picture: 'emergency-age-child' },
+    { ...encourageCoughing, picture: 'emergency-cough-child' },
     {
       picture: 'emergency-child-back-blows',
       text: {
@@ -105,7 +105,7 @@ export const chokingBaby: EmergencyCard = {
   age: 'baby',
   steps: [
     {
-      picture: 'choking-baby-call',
+      picture: 'emergency-cough-baby',
       text: {
         fr: 'Le bébé tousse fort : laissez-le tousser.',
         en: 'Coughing well: let the baby cough.',

@@ -52,8 +52,8 @@ export const chokingBaby: Guide = {
       },
       imageAsset: 'choking-baby-recognise',
       imageDescription: {
-        fr: 'Un bébé est assis parmi des cubes et des perles, les yeux écarquillés, la bouche ouverte et les lèvres bleutées.',
-        en: 'A baby sits among blocks and beads with wide eyes, an open mouth and bluish lips.',
+        fr: 'Assis parmi des cubes et des perles, un bébé a les yeux écarquillés, la bouche ouverte et les lèvres bleutées ; il n’émet aucun son.',
+        en: 'A baby sits among blocks and beads with wide eyes, an open mouth and bluish lips, making no sound.',
       },
     },
     {

@@ -159,8 +159,8 @@ export const cprAdult: Guide = {
       },
       imageAsset: 'cpr-adult-avoid',
       imageDescription: {
-        fr: 'Geste barré : le sauveteur tourne sur le côté une victime qui n’a que des râles, bouche ouverte.',
-        en: 'Struck through: the rescuer rolls a gasping, open-mouthed casualty onto their side.',
+        fr: 'Le sauveteur poursuit les compressions sur une victime qui râle, bouche ouverte. Geste barré : la tourner sur le côté.',
+        en: 'The rescuer keeps giving compressions to a gasping, open-mouthed casualty. Struck through: rolling them onto their side.',
       },
     },
   ],

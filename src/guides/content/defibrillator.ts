@@ -139,8 +139,8 @@ export const defibrillator: Guide = {
       },
       imageAsset: 'defibrillator-avoid',
       imageDescription: {
-        fr: 'Geste barré : une main décolle une électrode de la poitrine de la victime.',
-        en: 'Struck through: a hand peels a pad off the casualty’s chest.',
+        fr: 'Les deux électrodes restent collées sur la victime. Geste barré : une main décolle une électrode.',
+        en: 'Both pads stay on the casualty. Struck through: a hand peels a pad off.',
       },
     },
   ],

@@ -14,7 +14,7 @@ import {
   type SideFigure,
   type SidePose,
 } from '../../kit';
-import { thumbsInProfile } from './baby-thumbs';
+import { thumbsInProfile } from './babyThumbs';
 
 export const father = rescuer('marc');
 export const infant = casualty('maya');
