@@ -19,6 +19,7 @@ import {
   sittingOnChair,
   standing,
   stopwatch,
+  sound,
   type Drawing,
   type Scenes,
   type SideFigure,
@@ -155,10 +156,7 @@ function watch(): Drawing {
     helper.core,
     helper.nearArm,
     dashed(`M${shift(helper.at.eye, -12, 4)} L${shift(woman.at.breastbone, 20, -12)}`),
-    arrow(shift(woman.at.breastbone, 9, -22), shift(woman.at.breastbone, 9, 8), {
-      bothWays: true,
-      width: 3.5,
-    }),
+    sound(shift(woman.at.mouth, 2, 0), 0, 1, colours.blue),
   ]);
 }
 

@@ -78,7 +78,6 @@ function pads(): Drawing {
 const onSide = (): Drawing => [
   halo([200, 160], 140),
   camera({ on: [2, -70], zoom: 2.25 }, babyOnSide()),
-  sound([132, 222], 115, 1.9, colours.blue),
   tick([320, 70], 24),
 ];
 

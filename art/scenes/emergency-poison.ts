@@ -1,4 +1,6 @@
 import {
+  ambulance,
+  arrow,
   box,
   casualty,
   colours,
@@ -62,16 +64,10 @@ function avoid(): Drawing {
 
 const packaging = (): Drawing => [
   halo(),
-  shape(box([200, 266], 340, 12, 4), colours.wood),
-  productBottle({ at: [118, 259], scale: 2.05 }),
-  medicineBox({ at: [250, 215], scale: 1.9 }),
-  forearm(rescuer('awa'), {
-    from: [460, 110],
-    to: [314, 196],
-    hand: 'grip',
-    flip: true,
-    scale: 3.6,
-  }),
+  productBottle({ at: [68, 240], scale: 1.5 }),
+  medicineBox({ at: [156, 216], scale: 1.1 }),
+  arrow([130, 140], [270, 140], { bow: 30, width: 8 }),
+  ambulance({ at: [306, 244], scale: 1.05 }),
 ];
 
 export const scenes: Scenes = {

@@ -10,6 +10,7 @@ import {
   drop,
   fill,
   floorShadow,
+  forbidden,
   forearm,
   frontFigure,
   glass,
@@ -20,6 +21,7 @@ import {
   lying,
   mix,
   pain,
+  phone,
   place,
   rescuer,
   shape,
@@ -28,6 +30,7 @@ import {
   sittingOnFloor,
   standing,
   text,
+  walking,
   type Drawing,
   type Point,
   type Scenes,
@@ -107,6 +110,7 @@ function signs(): Drawing {
       { at: [82, 84], radius: 68, on: shift(man.at.head, 2, -5), zoom: 2.3, from: [52, 196] },
       sweating,
     ),
+    phone({ at: [332, 62], number: '15', speaker: true, scale: 1.7 }),
   ];
 }
 
@@ -208,7 +212,7 @@ function avoid(): Drawing {
     fill(box([0, 10], 28, 22), colours.white),
     text([0, 10], '40°', 13),
   ]);
-  return struckCloseUp([
+  const noAlcohol = struckCloseUp([
     camera({ on: man.at.head, at: [250, 104], zoom: 1.5 }, [
       man.all,
       dizziness(shift(man.at.crown, -6, -14)),
@@ -217,6 +221,15 @@ function avoid(): Drawing {
     glass({ at: [176, 190], scale: 1.2 }, SPIRITS),
     forearm(awa, { from: [110, 280], to: [170, 212], hand: 'grip', scale: 1.5 }),
   ]);
+  const walker = sideFigure(marc, { ...walking(marc, { at: [0, 280] }), face: 'worried' });
+  return [
+    camera({ on: [200, 150], at: [108, 112], zoom: 0.76 }, noAlcohol),
+    inset({ at: [298, 196], radius: 92, on: [0, 152], zoom: 0.6 }, [
+      walker.all,
+      dizziness(shift(walker.at.crown, 0, -16)),
+    ]),
+    forbidden([298, 196], 92),
+  ];
 }
 
 export const scenes: Scenes = {

@@ -11,17 +11,18 @@ import {
   line,
   lying,
   phone,
+  phoning,
   place,
   rescuer,
   shade,
   shape,
   shift,
   sideFigure,
+  standing,
   walking,
   type Drawing,
   type FrontPose,
   type Placement,
-  type Point,
   type Scenes,
 } from '../kit';
 import { cloud, flames, gasCylinder, house } from './parts/hazards';
@@ -97,17 +98,11 @@ function fire(): Drawing {
 }
 
 function gas(): Drawing {
-  const hands: Point = [274, 172];
   const woman = sideFigure(claire, {
-    ...walking(claire, { at: [218, 282], scale: 0.86 }),
+    ...walking(claire, { at: [246, 282], scale: 0.86 }),
     face: 'worried',
-    farArm: { to: hands, hand: 'grip' },
   });
-  const helper = sideFigure(karim, {
-    ...walking(karim, { at: [328, 284], scale: 0.86 }),
-    lean: 2,
-    nearArm: { to: shift(hands, 2, -2), elbow: [304, 140], hand: 'grip' },
-  });
+  const helper = phoning(karim, standing(karim, { at: [352, 284], scale: 0.86 }));
   return [
     floorShadow([200, 262], 400, 64),
     house({ at: [88, 246] }),
@@ -117,7 +112,8 @@ function gas(): Drawing {
     gasCylinder({ at: [54, 254], scale: 1.25 }),
     woman.all,
     helper.all,
-    arrow([226, 36], [366, 36], { width: 9 }),
+    arrow([170, 36], [296, 36], { width: 9 }),
+    label([350, 36], '18', { size: 24 }),
   ];
 }
 

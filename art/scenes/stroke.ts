@@ -133,8 +133,7 @@ function call(): Drawing {
   });
   const helper = phoning(claire, {
     ...standing(claire, { at: [240, 280], facing: 'left' }),
-    lean: 14,
-    farArm: { to: shift(man.right.shoulder, 0, -6), hand: 'grip' },
+    lean: 6,
   });
   return [
     camera({ on: [220, 164], zoom: 1.12 }, [

@@ -1,5 +1,6 @@
 import {
   arrow,
+  band,
   blanket,
   box,
   camera,
@@ -13,20 +14,21 @@ import {
   floorShadow,
   forbidden,
   frontFigure,
+  HEART,
   inset,
   kneelingFront,
-  HEART,
   label,
   line,
   phone,
   place,
   polygon,
   rescuer,
+  shade,
   shape,
   shift,
   text,
+  tick,
   towards,
-  shade,
   type Drawing,
   type FrontFigure,
   type FrontPose,
@@ -206,19 +208,23 @@ function watch(): Drawing {
   ]);
 }
 
-function avoid(): Drawing {
-  return [
-    thighCloseUp([
-      trickle({ at: [15, 1], scale: 0.8 }),
-      clothTurn({ at: [0, 0] }),
-      clothEnd('M0,-6 C8,-8 -2,-22 10,-21 M0,6 C-10,6 0,22 -12,22'),
-      rod({ at: [6, 27], rotate: -12, scale: 0.8 }),
-      reachingIn(awa, [-66, 44], { to: [-11, 21], hand: 'pinch', flip: true }),
-      reachingIn(awa, [74, -24], { to: [9, -21], hand: 'pinch', flip: true }),
-    ]),
-    forbidden([200, 158], 130),
-  ];
-}
+const padlock = (shackle: string): Drawing => [
+  band(shackle, colours.slate, 7),
+  shape(box([0, 12], 46, 36, 6), colours.orange),
+  fill(capsule([0, 8], 4, [0, 18], 2), colours.ink),
+];
+
+/** A tourniquet that is struck through reads as "use none", so only its undoing is. */
+const avoid = (): Drawing => [
+  camera({ on: shift(tie.at, 14, 16), zoom: 3.6 }, [legs.all, gash(wound), clothTourniquet(tie)]),
+  place({ at: [150, 180], scale: 1.3 }, padlock('M-13,-4 V-18 A13,13 0 0 1 13,-18 V-4')),
+  tick([76, 204], 26),
+  inset(
+    { at: [306, 218], radius: 66, on: [8, -2], zoom: 1.3 },
+    padlock('M13,-4 V-24 A13,13 0 0 1 39,-24 V-16'),
+  ),
+  forbidden([306, 218], 66),
+];
 
 export const scenes: Scenes = {
   'tourniquet-when': when,

@@ -8,13 +8,13 @@ import {
   casualty,
   colours,
   fill,
-  forearm,
   frontFigure,
   inset,
   label,
   rescuer,
   shape,
   shift,
+  sound,
   type Drawing,
   type FrontFigure,
   type FrontPose,
@@ -121,11 +121,6 @@ function settle(): Drawing {
   const woman = recoveryPosition(lina, [200, 240]);
   const { hip, knee, ankle } = woman.right;
   const angles = `M${shift(hip, -26, 0)} L${hip} L${knee} L${shift(ankle, -22, 0)}`;
-  const openingHand = forearm(omar, {
-    from: shift(woman.at.chin, 52, 22),
-    to: shift(woman.at.chin, -2, 0),
-    hand: 'pinch',
-  });
   return [
     camera({ on: [197, 240], at: [200, 222], zoom: 1.36 }, [
       woman.floor,
@@ -134,7 +129,7 @@ function settle(): Drawing {
     ]),
     inset(
       { at: [124, 78], radius: 66, on: shift(woman.at.mouth, 0, 4), zoom: 2.1, from: [84, 178] },
-      [woman.all, openingHand],
+      [woman.all, sound(shift(woman.at.mouth, 2, 2), 60, 0.9, colours.blue)],
     ),
     label([246, 142], '90°', { size: 22 }),
   ];

@@ -6,7 +6,7 @@ import {
   colours,
   floorShadow,
   inset,
-  label,
+  phone,
   rescuer,
   shape,
   shift,
@@ -37,7 +37,7 @@ function bite(): Drawing {
     ]),
     floorShadow([340, 286], 104, 10),
     dog({ at: [340, 286], scale: 1 }),
-    label([350, 150], '15', { size: 24 }),
+    phone({ at: [346, 160], number: '15', speaker: true, scale: 1.4 }),
   ];
 }
 

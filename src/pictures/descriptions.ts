@@ -74,8 +74,8 @@ const OUTSIDE_GUIDES: Descriptions = {
     en: 'A glass of water, milk and fingers in the mouth to cause vomiting, each struck through.',
   },
   'emergency-poison-packaging': {
-    fr: 'Une main met de côté un flacon de produit ménager et une boîte de médicaments.',
-    en: 'A hand sets aside a bottle of household product and a box of medicine.',
+    fr: 'Un flacon de produit ménager et une boîte de médicaments, gardés pour l’ambulance.',
+    en: 'A bottle of household product and a box of medicine, kept for the ambulance.',
   },
 };
 

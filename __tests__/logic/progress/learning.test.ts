@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { completeGuide, recordPractice, recordStep } from '@/src/progress/learning';
 import { levelAt, LEVELS } from '@/src/progress/levels';
 import { FRESH_PROGRESS, hasBadge, isHighlighted } from '@/src/progress/progress';

@@ -16,6 +16,7 @@ import {
   shift,
   skinShade,
   type ArmPose,
+  colours,
   type Drawing,
   type Expression,
   type Person,
@@ -147,6 +148,11 @@ export function givingBreaths(helper: Person, person: Person, at: Point = FLOOR)
     patient,
     all: [
       stoopOver(helper, patient, { head, face: 'calm', foreheadHand, pinch }),
+      arrow(shift(patient.at.mouth, -4, -7), shift(patient.at.mouth, 14, 15), {
+        bow: -3,
+        width: 3,
+        colour: colours.blue,
+      }),
       arrow(shift(patient.at.breastbone, 5, 8), shift(patient.at.breastbone, 5, -12), {
         width: 3.4,
       }),

@@ -153,8 +153,8 @@ export const fainting: Guide = {
       },
       imageAsset: 'fainting-avoid',
       imageDescription: {
-        fr: 'Geste barré : le sauveteur tend un petit verre d’alcool à une personne debout qui chancelle.',
-        en: 'Struck through: the rescuer offers a small glass of spirits to a person swaying on their feet.',
+        fr: 'Barrés : un verre d’alcool tendu à une personne prise de vertige, et la même personne qui marche.',
+        en: 'Struck through: a glass of spirits offered to a dizzy person, and the same person walking.',
       },
     },
   ],

@@ -117,8 +117,8 @@ export const protect: Guide = {
       },
       imageAsset: 'protect-gas',
       imageDescription: {
-        fr: 'Le sauveteur entraîne une personne loin d’une maison où une bouteille laisse échapper un nuage de gaz.',
-        en: 'The rescuer leads a person away from a house where a cylinder is leaking a cloud of gas.',
+        fr: 'Une personne s’éloigne d’une maison d’où sort du gaz ; de loin, le sauveteur appelle le 18.',
+        en: 'A person walks away from a house that leaks gas; from a distance, the rescuer calls 18.',
       },
     },
     {

@@ -157,8 +157,8 @@ export const tourniquet: Guide = {
       },
       imageAsset: 'tourniquet-avoid',
       imageDescription: {
-        fr: 'Geste barré : deux mains dénouent le garrot posé sur une cuisse.',
-        en: 'Struck through: two hands untie a tourniquet on a thigh.',
+        fr: 'Un garrot serré sur une cuisse, avec un cadenas fermé ; un cadenas ouvert est barré.',
+        en: 'A tight tourniquet on a thigh, with a closed padlock; an open padlock is struck through.',
       },
     },
   ],

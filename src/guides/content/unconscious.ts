@@ -142,8 +142,8 @@ export const unconscious: Guide = {
       },
       imageAsset: 'unconscious-settle',
       imageDescription: {
-        fr: 'La victime repose sur le côté, joue sur la main, hanche et genou du dessus à angle droit. En gros plan, le sauveteur lui ouvre la bouche.',
-        en: 'The casualty rests on their side, cheek on hand, top hip and knee at right angles. In close-up, the rescuer opens their mouth.',
+        fr: 'La victime repose sur le côté, hanche et genou du dessus à angle droit ; en gros plan, sa bouche ouverte.',
+        en: 'The casualty rests on their side, top hip and knee at right angles, with a close-up of the open mouth.',
       },
     },
     {
