@@ -68,7 +68,9 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
       ) : (
         <FindAedButton look="night" />
       )}
-      <FullGuideButton guideId={aedPresent ? 'defibrillator' : CPR_GUIDES[age]} />
+      {(aedPresent || !underWay) && (
+        <FullGuideButton guideId={aedPresent ? 'defibrillator' : CPR_GUIDES[age]} />
+      )}
     </EmergencyPage>
   );
 }

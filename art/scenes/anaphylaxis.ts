@@ -21,15 +21,15 @@ import {
   sideFigure,
   sittingOnFloor,
   stopwatch,
-  sound,
   target,
   walking,
   type Drawing,
   type Point,
   type Scenes,
 } from '../kit';
-import { pen, PEN_GRIP, penCap, penInFist } from './parts/adrenalinePen';
+import { pen, penCap, penInFist } from './parts/adrenalinePen';
 import { hives, swollenFace, wasp } from './parts/allergy';
+import { lungs, wheeze } from './parts/asthma-props';
 import { bag } from './parts/bag';
 import { clutchingThroat } from './parts/thrusts';
 
@@ -99,16 +99,16 @@ function call(): Drawing {
     headView: 'left',
     headTilt: -12,
     leftArm: { to: [108, 160], elbow: [142, 186], hand: 'grip' },
-    rightArm: { to: [250, 186], elbow: [208, 186], hand: 'fist', angle: 0, flip: true },
+    rightArm: { to: [254, 212], elbow: [212, 182], hand: 'point' },
   });
   return [
     camera({ on: [200, 180], zoom: 1.45 }, [
       floorShadow([200, 256], 265, 30),
-      pen({ at: shift(helper.right.hand, 2, PEN_GRIP) }),
       helper.all,
       phone({ at: shift(helper.left.hand, -3, -14), scale: 0.66, number: '15', speaker: true }),
       woman.all,
       hives(woman, woman.near),
+      pen({ at: [312, 272], rotate: -90 }),
     ]),
     label([272, 44], '15', { size: 24 }),
     label([344, 44], '112', { size: 24 }),
@@ -124,9 +124,9 @@ function position(): Drawing {
   const seated = sideFigure(claire, {
     ...sittingOnFloor(claire, { at: [0, 0] }),
     lean: 8,
-    face: 'crying',
+    face: 'distress',
     farLeg: { to: [104, -11] },
-    nearArm: { to: [46, -22], hand: 'edge' },
+    nearArm: { to: [19, -66], elbow: [2, -38], hand: 'fist' },
     farArm: { to: [54, -28], hand: 'edge' },
   });
   return [
@@ -141,7 +141,8 @@ function position(): Drawing {
       floorShadow([50, 0], 160, 14),
       seated.all,
       hives(seated, seated.near),
-      sound(shift(seated.at.mouth, 4, 0), 0, 1.4),
+      wheeze({ at: seated.at.mouth, scale: 1.1 }),
+      lungs({ at: [96, -76], scale: 1.5 }),
     ]),
   ];
 }
@@ -149,16 +150,15 @@ function position(): Drawing {
 function secondPen(): Drawing {
   const { body, site } = fromAbove();
   return [
-    camera({ on: site, zoom: 1.42, at: [200, 128] }, [
-      body,
-      target(shift(site, 0, -2), 8),
-      penInFist(karim, { at: shift(site, 0, 14), rotate: 180, scale: 2.2 }),
-    ]),
-    label([240, 164], '2', { size: 20, colour: colours.ink }),
-    pen({ at: [380, 272], rotate: -90, scale: 2.2 }),
-    label([272, 270], '1', { size: 20, colour: colours.slate }),
-    stopwatch({ at: [80, 208], scale: 1.1, elapsed: 5 / 60 }),
-    label([80, 264], '5 min', { size: 26 }),
+    body,
+    target(shift(site, 0, -2), 11),
+    penInFist(karim, { at: shift(site, 0, 18), rotate: 180, scale: 3.2 }),
+    pen({ at: [36, 160], rotate: 180, scale: 2.3 }),
+    label([36, 270], '1', { size: 20, colour: colours.slate }),
+    stopwatch({ at: [140, 184], elapsed: 5 / 60 }),
+    arrow([62, 228], [222, 228], { width: 6, colour: colours.slate }),
+    label([140, 266], '5 min', { size: 24 }),
+    label([site[0], 270], '2', { size: 20, colour: colours.ink }),
   ];
 }
 

@@ -11,15 +11,17 @@ import {
   inset,
   kneeling,
   label,
+  panels,
   phoning,
   place,
   rescuer,
   shift,
   sideFigure,
   sittingOnChair,
+  sound,
   standing,
   stopwatch,
-  sound,
+  walking,
   type Drawing,
   type Scenes,
   type SideFigure,
@@ -34,7 +36,7 @@ import {
   smoke,
   spacer,
   wheeze,
-} from './parts/asthmaProps';
+} from './parts/asthma-props';
 
 const lina = casualty('lina');
 const omar = rescuer('omar');
@@ -79,6 +81,7 @@ function signs(): Drawing {
 }
 
 function sit(): Drawing {
+  const leaving = sideFigure(lina, { ...walking(lina, { at: [28, 0] }), face: 'distress' });
   const woman = seated();
   const helper = sideFigure(omar, {
     ...standing(omar, { at: [-66, 0] }),
@@ -87,17 +90,20 @@ function sit(): Drawing {
     face: 'speaking',
     nearArm: { to: shift(woman.near.shoulder, -6, 0), hand: 'grip', angle: 16 },
   });
-  return [
-    camera({ on: [-78, -118], zoom: 1.08 }, [
-      floorShadow([0, 0], 200, 18),
-      smoke({ at: [-210, 0] }),
+  return panels(
+    camera({ on: [-8, -108], zoom: 0.92, at: [0, 0] }, [
+      smoke({ at: [-66, 0] }),
+      leaving.all,
+      arrow([-10, 22], [80, 22], { width: 8 }),
+    ]),
+    camera({ on: [0, -108], zoom: 0.92, at: [0, 0] }, [
+      floorShadow([0, 0], 190, 18),
       helper.core,
       seat,
       woman.all,
       helper.nearArm,
     ]),
-    arrow([108, 206], [178, 206], { width: 9 }),
-  ];
+  );
 }
 
 const shake = (): Drawing => [
@@ -106,6 +112,7 @@ const shake = (): Drawing => [
   forearm(omar, { from: [-40, 196], to: [146, 146], hand: 'grip', scale: 4.4, angle: -4 }),
   arrow([250, 50], [250, 160], { bothWays: true, width: 9 }),
   spacer({ at: [312, 210], scale: 1.9, mirror: true }),
+  arrow([320, 260], [236, 260], { width: 7 }),
 ];
 
 function inhale(): Drawing {
@@ -143,7 +150,7 @@ function call(): Drawing {
 }
 
 function watch(): Drawing {
-  const woman = holdingInhaler();
+  const woman = seated({ face: 'worried' });
   const helper = sideFigure(omar, {
     ...kneeling(omar, { at: [122, 0], facing: 'left' }),
     lean: 10,
@@ -152,11 +159,16 @@ function watch(): Drawing {
   });
   return camera({ on: [82, -94], zoom: 1.38 }, [
     floorShadow([82, 0], 256, 16),
+    seat,
     woman.all,
     helper.core,
     helper.nearArm,
+    sound(shift(woman.at.mouth, 3, 0), 0, 0.8, colours.blue),
     dashed(`M${shift(helper.at.eye, -12, 4)} L${shift(woman.at.breastbone, 20, -12)}`),
-    sound(shift(woman.at.mouth, 2, 0), 0, 1, colours.blue),
+    arrow(shift(woman.at.breastbone, 9, -22), shift(woman.at.breastbone, 9, 8), {
+      bothWays: true,
+      width: 3.5,
+    }),
   ]);
 }
 

@@ -10,7 +10,6 @@ import {
   floorShadow,
   forbidden,
   frontFigure,
-  kneeling,
   kneelingFront,
   label,
   line,
@@ -22,9 +21,9 @@ import {
   shift,
   sideFigure,
   sittingOnFloor,
-  sittingOnHeels,
-  type ArmPose,
   type Drawing,
+  type FrontFigure,
+  type FrontPose,
   type Scenes,
   type SideFigure,
 } from '../kit';
@@ -36,18 +35,22 @@ const karim = casualty('karim');
 const claire = rescuer('claire', { gloves: GLOVES });
 const BANDAGE = '#F3E8D2';
 
-/** On the back, with the injured forearm on the floor in front. */
-const lyingArmOut = (): SideFigure =>
+/** On the back, with the injured forearm resting on the belly. */
+const lyingDown = (): SideFigure =>
   lying(karim, [200, 260], {
     face: 'worried',
-    nearArm: { elbow: [150, 278], to: [196, 282], hand: 'edge' },
+    nearArm: { elbow: [164, 240], to: [210, 234], hand: 'edge' },
   });
 
-const pressingOn = ({ near }: SideFigure, height = 2): ArmPose => ({
-  to: shift(onForearm(near).at, 0, -height),
-  hand: 'edge',
-  angle: 174,
-});
+/** On the casualty's far side, so that she hides none of him. */
+const kneelingBehind = (pose: Partial<FrontPose>): FrontFigure =>
+  frontFigure(claire, {
+    ...kneelingFront(claire, { at: [180, 254] }),
+    hips: [180, 218],
+    headView: 'left',
+    headTilt: -16,
+    ...pose,
+  });
 
 function press(): Drawing {
   return [
@@ -102,27 +105,25 @@ function layDown(): Drawing {
 }
 
 function call(): Drawing {
-  const man = lyingArmOut();
-  const helper = sideFigure(claire, {
-    ...kneeling(claire, { at: [244, 294], facing: 'left' }),
-    lean: 64,
-    headTilt: -34,
+  const man = lyingDown();
+  const wound = onForearm(man.near);
+  const helper = kneelingBehind({
     face: 'speaking',
-    nearArm: pressingOn(man, 7),
-    farArm: pressingOn(man),
+    leftArm: { to: [116, 166], elbow: [148, 188], hand: 'grip' },
+    rightArm: { to: shift(wound.at, 3, -5), elbow: [194, 190], hand: 'grip' },
   });
   return [
-    camera({ on: [200, 218], zoom: 1.46 }, [
-      floorShadow([200, 274], 270, 66),
+    camera({ on: [200, 184], zoom: 1.42 }, [
+      floorShadow([200, 258], 270, 28),
+      helper.core,
       man.all,
-      foldedCloth(onForearm(man.near)),
-      bloodStain({ at: shift(onForearm(man.near).at, 0, 2), scale: 0.7 }),
-      helper.all,
-      phone({ at: [106, 288], scale: 0.7, rotate: -12, number: '15', speaker: true }),
+      foldedCloth({ ...wound, scale: 1.15 }),
+      bloodStain({ at: shift(wound.at, 0, 2), scale: 0.9 }),
+      helper.leftArm,
+      helper.rightArm,
+      phone({ at: shift(helper.left.hand, -1, -12), scale: 0.66, number: '15', speaker: true }),
     ]),
-    label([226, 40], '15', { size: 22 }),
-    label([284, 40], '18', { size: 22 }),
-    label([350, 40], '112', { size: 22 }),
+    ['15', '18', '112'].map((number, row) => label([330, 40 + 46 * row], number, { size: 22 })),
   ];
 }
 
@@ -131,7 +132,6 @@ function tourniquet(): Drawing {
     armCloseUp([
       holdingArmOut(karim).all,
       gash({ at: [9, 0], rotate: 75, scale: 0.85 }),
-      trickle({ at: [9.4, 1], scale: 0.7 }),
       strapTourniquet({ at: [-6, 0] }, 12.4),
       line('M-3.3,-8 V-17 M7,-7 V-17', colours.red, 1.6),
     ]),
@@ -163,23 +163,24 @@ function dressing(): Drawing {
 }
 
 function warm(): Drawing {
-  const man = lyingArmOut();
-  const helper = sideFigure(claire, {
-    ...sittingOnHeels(claire, { at: [250, 298], facing: 'left' }),
-    hips: [240, 250],
-    lean: 56,
-    headTilt: -18,
-    nearArm: pressingOn(man),
-    farArm: { to: shift(man.at.breastbone, -2, 1), hand: 'grip' },
+  const man = lyingDown();
+  const wound = onForearm(man.near);
+  const helper = kneelingBehind({
+    lean: -10,
+    leftArm: { to: shift(man.at.breastbone, -6, -2), hand: 'grip' },
+    rightArm: { to: shift(wound.at, 1, -4), elbow: [190, 186], hand: 'grip' },
   });
-  return camera({ on: [203, 230], zoom: 1.43 }, [
-    floorShadow([202, 276], 270, 62),
+  return camera({ on: [203, 192], zoom: 1.42 }, [
+    floorShadow([202, 260], 270, 30),
+    helper.core,
     man.core,
     blanket(man),
     man.nearArm,
-    foldedCloth(onForearm(man.near)),
-    helper.all,
-    arrow([134, 210], [100, 210], { width: 5 }),
+    foldedCloth({ ...wound, scale: 1.15 }),
+    bloodStain({ at: shift(wound.at, 0, 2), scale: 0.9 }),
+    helper.leftArm,
+    helper.rightArm,
+    arrow([296, 246], [236, 246], { width: 5 }),
   ]);
 }
 

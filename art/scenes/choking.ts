@@ -4,12 +4,14 @@ import {
   casualty,
   chair,
   colours,
+  dashed,
   defibrillator,
   floorShadow,
   forbidden,
   forearm,
   label,
   lying,
+  phone,
   phoning,
   rescuer,
   shape,
@@ -79,11 +81,11 @@ const alternate = (): Drawing =>
   );
 
 function call(): Drawing {
-  const seated = { ...sittingOnChair(henri, { at: [196, 280] }), lean: 12 };
   const man = sideFigure(henri, {
-    ...seated,
+    ...sittingOnChair(henri, { at: [196, 280] }),
+    lean: 12,
     face: 'worried',
-    nearArm: { to: shift(sideFigure(henri, seated).at.breastbone, -3, -4), hand: 'flat' },
+    nearArm: { to: [236, 206], hand: 'edge', angle: 8 },
     farArm: { to: [244, 202], hand: 'edge' },
   });
   const helper = phoning(omar, {
@@ -97,7 +99,7 @@ function call(): Drawing {
       chair({ at: [196, 280] }),
       man.all,
       helper.all,
-      sound(shift(man.at.mouth, 3, 1), 10, 1, colours.blue),
+      dashed(`M${shift(man.at.mouth, 6, 0)} Q296,128 301,264`),
       shape('M296,279 l-1,-5 l4,-4 l5,1 l4,3 l-2,5Z', colours.wood),
     ]),
     label([318, 64], '15', { size: 28 }),
@@ -115,10 +117,9 @@ function collapse(): Drawing {
       man.all,
       helper.inFront,
     ]),
-    arrow([198, 134], [198, 206], { width: 8 }),
-    label([272, 44], '15', { size: 24 }),
-    label([344, 44], '112', { size: 24 }),
-    defibrillator({ at: [312, 134], scale: 1.1 }),
+    arrow([129, 112], [129, 186], { width: 8 }),
+    phone({ at: [250, 100], scale: 1.55, number: '15', speaker: true }),
+    defibrillator({ at: [348, 106], scale: 1.1 }),
   ];
 }
 

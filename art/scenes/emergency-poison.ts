@@ -6,10 +6,10 @@ import {
   colours,
   drop,
   fill,
+  floorShadow,
   forbidden,
   forearm,
   glass,
-  halo,
   inset,
   line,
   place,
@@ -62,13 +62,18 @@ function avoid(): Drawing {
   ];
 }
 
-const packaging = (): Drawing => [
-  halo(),
-  productBottle({ at: [68, 240], scale: 1.5 }),
-  medicineBox({ at: [156, 216], scale: 1.1 }),
-  arrow([130, 140], [270, 140], { bow: 30, width: 8 }),
-  ambulance({ at: [306, 244], scale: 1.05 }),
-];
+function packaging(): Drawing {
+  const awa = rescuer('awa');
+  return [
+    productBottle({ at: [128, 176], scale: 1.45 }),
+    forearm(awa, { from: [-40, 170], to: [86, 134], hand: 'grip', scale: 2.6 }),
+    medicineBox({ at: [136, 240], scale: 1.6 }),
+    forearm(awa, { from: [-40, 276], to: [80, 246], hand: 'grip', scale: 2.6 }),
+    arrow([180, 160], [228, 160], { width: 9 }),
+    floorShadow([312, 200], 160, 14),
+    ambulance({ at: [312, 200] }),
+  ];
+}
 
 export const scenes: Scenes = {
   'emergency-poison-avoid': avoid,

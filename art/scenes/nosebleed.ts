@@ -4,6 +4,7 @@ import {
   capsule,
   casualty,
   chair,
+  drop,
   floorShadow,
   frontFigure,
   inset,
@@ -24,20 +25,22 @@ import {
 /** From the front: a thumb on one nostril and a forefinger on the other. */
 const pinchedNostrils = ({ skin }: Person, nose: Point): Drawing =>
   place({ at: nose }, [
+    drop({ at: [0, 4.4], scale: 0.3 }),
     shape(
       [
-        capsule([-3.4, 0], 1.8, [-7, 8], 2.1),
-        capsule([-7, 8], 2.1, [-2, 18], 3.4),
-        capsule([3.4, -0.4], 1.6, [8.4, 4], 1.8),
-        capsule([8.4, 4], 1.8, [8, 13], 2.2),
-        capsule([11, 8], 1.8, [9, 17], 2.4),
-        capsule([13, 12], 1.7, [9, 20], 2.4),
-        capsule([3.6, 18], 6.4, [4, 26], 4),
+        capsule([-3, 0.6], 1.9, [-4.6, 7], 2.3),
+        capsule([-4.6, 7], 2.3, [-1, 17], 3.6),
+        capsule([3, 0.6], 1.8, [5, 6], 2),
+        capsule([5, 6], 2, [6, 13], 2.4),
+        capsule([8.4, 7], 1.8, [7.4, 16], 2.4),
+        capsule([11, 10.4], 1.7, [8, 19], 2.4),
+        capsule([1, 12.4], 6, [3, 19], 6.4),
+        capsule([3, 19], 6.4, [4, 26], 4),
         capsule([4, 26], 4, [6, 44], 5),
       ],
       skin,
     ),
-    line('M10,7 L9.4,13 M12.4,11 L10.8,16'),
+    line('M6.8,6.4 L6.4,12 M9.8,9.4 L8.8,14.4'),
   ]);
 
 function nosebleed(): Drawing {
@@ -60,6 +63,7 @@ function nosebleed(): Drawing {
       floorShadow([28, 0], 140, 14),
       chair({ at: [0, 0] }),
       woman.all,
+      drop({ at: shift(nose, -5, 20), scale: 0.5 }),
       arrow(shift(crown, 6, -8), shift(crown, 22, 22), { bow: 6, width: 4 }),
     ]),
     inset({ at: [310, 90], radius: 76, on: shift(front.at.nose, 0, 1), zoom: 2.6 }, [

@@ -37,7 +37,7 @@ function bite(): Drawing {
     ]),
     floorShadow([340, 286], 104, 10),
     dog({ at: [340, 286], scale: 1 }),
-    phone({ at: [346, 160], number: '15', speaker: true, scale: 1.4 }),
+    phone({ at: [336, 146], scale: 1.55, number: '15', speaker: true }),
   ];
 }
 

@@ -11,7 +11,7 @@ export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
   const { t } = useI18n();
   const { phase, count, cycle } = useBeat();
   const largeText = useLargeText();
-  const size = useShortScreen() && !largeText ? 144 : 176;
+  const size = useShortScreen() && !largeText ? 144 : 184;
   const breathing = phase === 'breathing';
   const { compressions, breathsMs } = RHYTHMS[rhythm];
   return (

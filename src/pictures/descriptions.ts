@@ -74,8 +74,8 @@ const OUTSIDE_GUIDES: Descriptions = {
     en: 'A glass of water, milk and fingers in the mouth to cause vomiting, each struck through.',
   },
   'emergency-poison-packaging': {
-    fr: 'Un flacon de produit ménager et une boîte de médicaments, gardés pour l’ambulance.',
-    en: 'A bottle of household product and a box of medicine, kept for the ambulance.',
+    fr: 'Deux mains tendent un flacon de produit ménager et une boîte de médicaments vers une ambulance.',
+    en: 'Two hands hold out a bottle of household product and a box of medicine towards an ambulance.',
   },
 };
 

@@ -12,7 +12,7 @@ import {
 } from '../../kit';
 
 /** From the needle end to where the fist closes. */
-export const PEN_GRIP = 21;
+const PEN_GRIP = 21;
 
 /** 38 long and uncapped. `at` is the needle end, which points down. */
 export const pen = (placement: Placement): Drawing =>

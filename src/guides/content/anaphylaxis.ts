@@ -106,8 +106,8 @@ export const anaphylaxis: Guide = {
       },
       imageAsset: 'anaphylaxis-call',
       imageDescription: {
-        fr: 'Le sauveteur appelle le 15, le stylo utilisé dans l’autre main, près de la personne allongée aux bras marqués de plaques rouges.',
-        en: 'The rescuer calls 15, the used pen in the other hand, beside the person lying with red patches on their arms.',
+        fr: 'Le sauveteur appelle le 15, le stylo utilisé posé au sol, près de la personne allongée aux bras marqués de plaques rouges.',
+        en: 'The rescuer calls 15, the used pen on the ground, beside the person lying with red patches on their arms.',
       },
     },
     {
@@ -137,8 +137,8 @@ export const anaphylaxis: Guide = {
       },
       imageAsset: 'anaphylaxis-second-pen',
       imageDescription: {
-        fr: 'Près d’un chronomètre marquant 5 min, une main approche un second stylo de la cuisse, le premier posé au sol.',
-        en: 'Beside a stopwatch showing 5 min, a hand brings a second pen to the thigh, with the first lying on the ground.',
+        fr: 'Une flèche marquée 5 min mène du premier stylo au second, qu’une main approche de la cuisse.',
+        en: 'An arrow marked 5 min leads from the first pen to the second, which a hand brings to the thigh.',
       },
     },
     {

@@ -68,8 +68,8 @@ export const asthma: Guide = {
       },
       imageAsset: 'asthma-sit',
       imageDescription: {
-        fr: 'Loin d’un nuage de fumée, le sauveteur rassure une personne assise bien droite sur un banc, une main sur son épaule.',
-        en: 'Well away from a cloud of smoke, the rescuer reassures a person sitting upright on a bench, with a hand on their shoulder.',
+        fr: 'Une personne s’éloigne d’un nuage de fumée, puis s’assoit bien droite sur un banc, la main du sauveteur sur son épaule.',
+        en: 'A person walks away from a cloud of smoke, then sits upright on a bench with the rescuer’s hand on their shoulder.',
       },
     },
     {

@@ -79,8 +79,8 @@ export const bleeding: Guide = {
       },
       imageAsset: 'bleeding-call',
       imageDescription: {
-        fr: 'Le sauveteur appuie des deux mains sur l’avant-bras d’une victime allongée et parle vers un téléphone posé au sol.',
-        en: 'The rescuer presses with both hands on the forearm of a casualty lying down and speaks towards a phone on the ground.',
+        fr: 'Le sauveteur appuie d’une main sur l’avant-bras d’une victime allongée et tient de l’autre un téléphone en haut-parleur.',
+        en: 'The rescuer presses one hand on the forearm of a casualty lying down and holds a phone on speaker in the other.',
       },
     },
     {

@@ -129,8 +129,8 @@ export const choking: Guide = {
       },
       imageAsset: 'choking-call',
       imageDescription: {
-        fr: 'Le sauveteur téléphone, une main sur l’épaule d’une personne assise qui reprend son souffle, un morceau d’aliment à ses pieds.',
-        en: 'The rescuer makes a call, one hand on the shoulder of a seated person catching their breath, with a piece of food at their feet.',
+        fr: 'Le sauveteur téléphone, une main sur l’épaule d’une personne assise qui vient de recracher un morceau d’aliment.',
+        en: 'The rescuer makes a call, one hand on the shoulder of a seated person who has just coughed out a piece of food.',
       },
     },
     {
@@ -144,8 +144,8 @@ export const choking: Guide = {
       },
       imageAsset: 'choking-collapse',
       imageDescription: {
-        fr: 'Le sauveteur à genoux comprime la poitrine de l’homme allongé sur le dos ; à côté, les numéros 15 et 112 et un défibrillateur.',
-        en: 'The kneeling rescuer pushes on the chest of the man lying on his back, next to the numbers 15 and 112 and a defibrillator.',
+        fr: 'Le sauveteur à genoux comprime la poitrine de l’homme allongé sur le dos ; à côté, un téléphone qui appelle le 15 et un défibrillateur.',
+        en: 'The kneeling rescuer pushes on the chest of the man lying on his back, next to a phone calling 15 and a defibrillator.',
       },
       links: [
         { to: 'cpr', age: 'adult' },

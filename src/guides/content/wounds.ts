@@ -125,8 +125,8 @@ export const wounds: Guide = {
       },
       imageAsset: 'wounds-bite',
       imageDescription: {
-        fr: 'Le sauveteur verse une bouteille d’eau sur un avant-bras marqué de traces de dents, tandis qu’un chien s’éloigne.',
-        en: 'The rescuer pours a bottle of water over tooth marks on a forearm as a dog walks away.',
+        fr: 'Le sauveteur verse une bouteille d’eau sur un avant-bras marqué de traces de dents, tandis qu’un chien s’éloigne. Un téléphone appelle le 15.',
+        en: 'The rescuer pours a bottle of water over tooth marks on a forearm as a dog walks away. A phone is calling 15.',
       },
     },
     {
