@@ -29,7 +29,7 @@ import {
 } from '../kit';
 import { pen, penCap, penInFist } from './parts/adrenalinePen';
 import { hives, swollenFace, wasp } from './parts/allergy';
-import { lungs, wheeze } from './parts/asthma-props';
+import { lungs, wheeze } from './parts/asthmaProps';
 import { bag } from './parts/bag';
 import { clutchingThroat } from './parts/thrusts';
 
