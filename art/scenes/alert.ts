@@ -9,6 +9,7 @@ import {
   circle,
   clip,
   colours,
+  dashed,
   ellipse,
   fill,
   floorShadow,
@@ -150,17 +151,18 @@ function poison(): Drawing {
     farArm: { to: [132, 230] },
   });
   const helper = phoning(awa, {
-    ...sittingOnHeels(awa, { at: [264, 262], facing: 'left' }),
+    ...sittingOnHeels(awa, { at: [214, 262] }),
     lean: 6,
     headTilt: 8,
-    farArm: { to: [208, 194], hand: 'grip', angle: -160 },
+    farArm: { to: [274, 184], hand: 'grip', angle: -20 },
   });
   return [
     camera({ on: [190, 182], zoom: 1.62 }, [
       floorShadow([190, 260], 230, 20),
       child.all,
-      productBottle({ at: [196, 204], scale: 0.52 }),
+      productBottle({ at: [288, 194], scale: 0.52 }),
       helper.all,
+      dashed(`M${shift(helper.at.eye, 8, 3)} L274,166`),
     ]),
     label([122, 40], '01 45 42 59 59', { size: 24 }),
   ];

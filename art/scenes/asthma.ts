@@ -36,7 +36,7 @@ import {
   smoke,
   spacer,
   wheeze,
-} from './parts/asthma-props';
+} from './parts/asthmaProps';
 
 const lina = casualty('lina');
 const omar = rescuer('omar');

@@ -1,6 +1,7 @@
 import {
   arrow,
   backFigure,
+  cable,
   camera,
   casualty,
   colours,
@@ -15,7 +16,6 @@ import {
   sideFigure,
   sound,
   tick,
-  cable,
   type Drawing,
   type FrontFigure,
   type FrontPose,

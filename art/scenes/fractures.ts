@@ -147,10 +147,10 @@ function cold(): Drawing {
     hips: [0, 0],
     face: 'worried',
     headTilt: 6,
-    leftArm: { elbow: [-28, -32], to: [15, -48] },
-    rightArm: { elbow: [27, -30], to: [-14, -29], hand: 'grip', angle: 195 },
+    leftArm: { elbow: [-8, -34], to: [46, -54], hand: 'grip' },
+    rightArm: { elbow: [27, -30], to: [78, -34] },
   });
-  const pack = place({ at: shift(man.left.wrist, -2, -2), rotate: -20 }, [
+  const pack = place({ at: shift(man.right.wrist, -10, -12), rotate: -5 }, [
     shape(box([0, -5], 21, 19, 4), colours.water),
     shape(box([0, 1], 26, 19, 3), colours.white),
     [0, 60, 120].map((rotate) =>
@@ -162,7 +162,13 @@ function cold(): Drawing {
   ]);
   return [
     halo([160, 160], 140),
-    camera({ on: [0, -62], at: [160, 160], zoom: 2.1 }, [man.all, pack]),
+    camera({ on: [0, -62], at: [120, 160], zoom: 2.1 }, [
+      man.core,
+      man.rightArm,
+      man.leftArm,
+      pack,
+      pain(shift(man.right.wrist, -8, 0), 9, [50, 90, 130]),
+    ]),
     stopwatch({ at: [326, 74], scale: 1.4, elapsed: 1 / 3 }),
     label([322, 138], '≤ 20 min', { size: 22 }),
   ];

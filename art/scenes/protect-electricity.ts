@@ -31,21 +31,20 @@ const marc = casualty('marc');
 
 function look(): Drawing {
   const helper = sideFigure(lina, {
-    ...standing(lina, { at: [54, 280], scale: 1.05 }),
+    ...standing(lina, { at: [36, 262], scale: 0.6 }),
     lean: -5,
-    headTilt: 12,
     face: 'worried',
-    farArm: { to: [106, 134], hand: 'open', angle: -50 },
   });
   return [
-    floorShadow([200, 254], 440, 84),
-    powerPole({ at: [356, 232] }),
+    floorShadow([200, 254], 440, 60),
+    powerPole({ at: [364, 240] }),
     helper.all,
-    place({ at: [284, 274], scale: 0.8 }, lying(marc, [0, 0]).all),
-    powerLine('M332,68 C332,170 310,238 226,218'),
-    spark({ at: [222, 216], scale: 1.3 }),
-    dashed(`M${shift(helper.at.eye, 16, 8)} L198,176`, colours.red, 2.4),
-    shockSign({ at: [250, 104], scale: 1.4 }),
+    place({ at: [326, 272], scale: 0.5 }, lying(marc, [0, 0]).all),
+    powerLine('M340,76 C340,180 336,246 296,236'),
+    spark({ at: [294, 234], scale: 1.1 }),
+    dashed(`M${shift(helper.at.eye, 12, 2)} L240,150`, colours.red, 2.4),
+    shockSign({ at: [284, 150], scale: 1.2 }),
+    arrow([68, 256], [260, 256], { bothWays: true }),
   ];
 }
 

@@ -1,4 +1,5 @@
 import {
+  arrow,
   band,
   camera,
   casualty,
@@ -7,6 +8,7 @@ import {
   floorShadow,
   forearm,
   glass,
+  inset,
   label,
   lying,
   place,
@@ -36,13 +38,23 @@ function response(): Drawing {
     face: 'speaking',
     nearArm: { to: shift(woman.near.hand, 3, 4), hand: 'grip', angle: 175, bend: 'right' },
   });
-  return wholeScene([
-    helper.farArm,
-    helper.core,
-    woman.all,
+  const hands = woman.near.hand;
+  const squeeze = [
+    woman.nearArm,
     helper.nearArm,
-    sound(shift(helper.at.mouth, -6, 3), 155, 1.3),
-  ]);
+    arrow(shift(hands, -2, -26), shift(hands, -1, -11), { width: 2.6 }),
+    arrow(shift(hands, 8, 28), shift(hands, 5, 13), { width: 2.6 }),
+  ];
+  return [
+    wholeScene([
+      helper.farArm,
+      helper.core,
+      woman.all,
+      helper.nearArm,
+      sound(shift(helper.at.mouth, -6, 3), 155, 1.3),
+    ]),
+    inset({ at: [84, 82], radius: 66, on: hands, zoom: 2.2 }, squeeze),
+  ];
 }
 
 const breathing = (): Drawing => [

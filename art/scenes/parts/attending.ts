@@ -1,4 +1,5 @@
 import {
+  arrow,
   circle,
   clip,
   lying,
@@ -50,8 +51,9 @@ export function holdingChinUp(helper: Person, person: Person, at: Point): Drawin
     lean: 54,
     headTilt: -6,
     farArm: { to: shift(forehead, -1.5, 1), bend: 'up', hand: 'flat', angle: 96 },
-    nearArm: { to: shift(chin, 2, 2), bend: 'right', hand: 'twoFingers', angle: 165 },
+    nearArm: { to: shift(chin, 1.5, 1), bend: 'right', hand: 'twoFingers', angle: 160 },
   });
   const handOnForehead = clip(circle(forehead, 26), figure.farArm);
-  return [figure.farArm, figure.core, patient.all, handOnForehead, figure.nearArm];
+  const tilt = arrow(shift(chin, -4, -12), shift(forehead, -16, 2), { bow: -10, width: 3 });
+  return [figure.farArm, figure.core, patient.all, handOnForehead, figure.nearArm, tilt];
 }

@@ -138,8 +138,8 @@ export const fractures: Guide = {
       },
       imageAsset: 'fractures-cold',
       imageDescription: {
-        fr: 'Une personne tient son bras contre sa poitrine, une poche de froid enveloppée d’un linge sur le poignet, 20 minutes au plus.',
-        en: 'A person holds their arm against their chest, with a cloth-wrapped cold pack on the wrist for 20 minutes at most.',
+        fr: 'Une personne tient une poche de froid enveloppée d’un linge sur son avant-bras, 20 minutes au plus.',
+        en: 'A person holds a cloth-wrapped cold pack on their forearm for 20 minutes at most.',
       },
       productIds: ['cold-pack'],
     },
