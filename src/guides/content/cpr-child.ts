@@ -97,7 +97,7 @@ export const cprChild: Guide = {
         en: 'Give 15 compressions mid-chest, with the heel of one hand.',
       },
       detail: {
-        fr: 'Bras tendu, enfoncez la moitié basse du sternum d’environ 5 cm (un tiers du thorax) et laissez remonter, 100 à 120 fois par minute. S’il est grand ou si la force manque, mettez deux mains.',
+        fr: 'Bras tendu, enfoncez la moitié basse du sternum d’environ 5 cm (un tiers du thorax) et laissez remonter, 100 à 120 fois par minute. S’il est grand ou si vous êtes de petit gabarit, mettez deux mains.',
         en: 'Arm straight, push the lower half of the breastbone down about 5 cm (a third of the chest) and let it rise, 100 to 120 times a minute. Use both hands if the child is big or you are small.',
       },
       imageAsset: 'cpr-child-compress',
@@ -227,7 +227,7 @@ export const cprChild: Guide = {
       ],
       correctIndex: 2,
       explanation: {
-        fr: 'Deux doigts ne suffisent pas. Appuyez avec le talon d’une main, bras tendu, ou à deux mains si l’enfant est grand ou si vous manquez de force.',
+        fr: 'Deux doigts ne suffisent pas. Appuyez avec le talon d’une main, bras tendu, ou à deux mains si l’enfant est grand ou si vous êtes de petit gabarit.',
         en: 'Two fingers are not enough. Use the heel of one hand with your arm straight, or both hands if the child is big or you are small.',
       },
     },

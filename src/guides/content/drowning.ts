@@ -96,7 +96,7 @@ export const drowning: Guide = {
         en: 'With no response and no normal breathing, start chest compressions, then give breaths.',
       },
       detail: {
-        fr: 'Elle manque d’oxygène : alternez 30 compressions (15 pour un enfant ou un bébé) et 2 insufflations. Sans témoin ni téléphone, faites 5 cycles avant d’aller alerter.',
+        fr: 'Elle manque d’oxygène : alternez 30 compressions (15 pour un enfant ou un bébé) et 2 insufflations. Sans témoin, s’il faut partir pour appeler, faites 5 cycles avant d’aller alerter.',
         en: 'They lack oxygen: alternate 30 compressions (15 for a child or baby) and 2 breaths. If you are alone and must leave to call, do 5 cycles first.',
       },
       imageAsset: 'drowning-compress',
@@ -286,7 +286,7 @@ export const drowning: Guide = {
       },
       choices: [
         { fr: 'Je la ramène se reposer chez elle', en: 'Take her home to get some rest' },
-        { fr: 'Je la frictionne vigoureusement', en: 'Rub her skin briskly' },
+        { fr: 'Je lui tape dans le dos pour vider l’eau', en: 'Slap her back to drain the water' },
         { fr: 'Je demande un avis médical', en: 'Get medical advice' },
       ],
       correctIndex: 2,
