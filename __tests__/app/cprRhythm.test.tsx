@@ -77,7 +77,7 @@ test('with no sound, the count carries on and the screen says so', async () => {
   await startCpr(phone);
   await wait(5000);
   expect(counter().getByText('11')).toBeOnTheScreen();
-  expect(screen.getByText(/No sound/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No sound' })).toBeOnTheScreen();
 });
 
 test('when the sound stalls, the haptics miss no beat', async () => {

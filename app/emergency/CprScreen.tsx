@@ -15,6 +15,7 @@ import { FindAedButton } from '@/components/emergency/FindAedButton';
 import { FullGuideButton } from '@/components/emergency/FullGuideButton';
 import { EmergencyPage } from '@/components/layout/EmergencyPage';
 import { Button, Segments } from '@/components/ui';
+import { useSoundFailed } from '@/src/cpr/BeatProvider';
 import { useCpr } from '@/src/cpr/CprProvider';
 import { CPR_GUIDES } from '@/src/cpr/gestures';
 import { rhythmFor, type CprMode } from '@/src/cpr/rhythm';
@@ -25,6 +26,8 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
   const { session, send } = useCpr();
   const { status, age, mode, aedPresent, startedAt, stoppedAt } = session;
   const underWay = status !== 'idle';
+  // On a small phone the notice under the cue is out of view, so the title says it too.
+  const title = useSoundFailed() ? 'cpr.noSound' : 'cpr.title';
 
   useLayoutEffect(() => send({ type: 'opened', age: route.params.age }), [route.params, send]);
   // Only Stop ends it: a back gesture made by a hand on the phone does nothing.
@@ -32,7 +35,7 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
 
   return (
     <EmergencyPage
-      title={t(status === 'paused' ? 'cpr.paused' : 'cpr.title')}
+      title={t(status === 'paused' ? 'cpr.paused' : title)}
       exit={underWay ? 'none' : 'back'}
       headerEnd={aedPresent ? status === 'running' && <SmallCounter /> : <VoiceSwitch />}
       contentKey={`${underWay} ${aedPresent}`}
@@ -47,8 +50,8 @@ export function CprScreen({ route }: ScreenProps<'Cpr'>): ReactElement {
       {aedPresent && <AedSteps age={age} />}
       {!aedPresent && !underWay && <Briefing age={age} />}
       {!aedPresent && underWay && <Counter rhythm={rhythmFor(age, mode)} />}
-      <SoundNotice />
       {!aedPresent && underWay && <Coaching age={age} />}
+      <SoundNotice />
       <Segments<CprMode>
         look="night"
         label={t('cpr.mode')}

@@ -28,12 +28,7 @@ export function Controls(): ReactElement {
   const { label, look, icon, type } = session.status === 'paused' ? RESUME : whileRunning;
   return (
     <View style={[styles.row, session.aedPresent && styles.large]}>
-      <Button
-        look="night"
-        label={t('cpr.stop')}
-        onPress={() => sendOnce({ type: 'stopped' })}
-        style={styles.stop}
-      />
+      <Button look="night" label={t('cpr.stop')} onPress={() => sendOnce({ type: 'stopped' })} />
       <Button
         look={look}
         icon={icon}
@@ -48,6 +43,5 @@ export function Controls(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   large: { minHeight: targets.callBar },
-  stop: { paddingHorizontal: spacing.md },
   main: { flex: 1 },
 });

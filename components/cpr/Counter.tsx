@@ -11,7 +11,7 @@ export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
   const { t } = useI18n();
   const { phase, count, cycle } = useBeat();
   const largeText = useLargeText();
-  const size = useShortScreen() && !largeText ? 144 : 184;
+  const size = useShortScreen() ? 144 : 184;
   const breathing = phase === 'breathing';
   const { compressions, breathsMs } = RHYTHMS[rhythm];
   return (
@@ -29,7 +29,12 @@ export function Counter({ rhythm }: { rhythm: Rhythm }): ReactElement {
             {count}
           </AppText>
         )}
-        <AppText variant="control" color="white" centered style={styles.caption}>
+        <AppText
+          variant={largeText ? 'tab' : 'control'}
+          color="white"
+          centered
+          style={styles.caption}
+        >
           {breathsMs > 0 && !breathing
             ? t('cpr.outOf', { total: compressions, cycle })
             : t('cpr.cycle', { cycle })}
